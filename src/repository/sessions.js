@@ -1,0 +1,40 @@
+/**
+ * Changing sessions. The best, `opened`, proofs and badges follow in the same transaction.
+ */
+
+import uuid from 'react-native-uuid';
+import * as v from 'valibot';
+import { sessionFields } from '../rules/fields';
+import { clearAttempt } from './attempt';
+import { evaluateBadges } from './badges';
+import { currentBest, recomputeBest } from './bests';
+
+const editableFields = v.pick(sessionFields, ['outcome', 'note']);
+
+function record(db, { startedAt, ...fields }) {
+  const session = { id: uuid.v4(), startedAt, ...v.parse(sessionFields, fields) };
+  const previousBestMs = currentBest(db, session.lockId)?.durationMs ?? null;
+
+  db.insert('Session', session);
+  recomputeBest(db, session.lockId);
+  clearAttempt(db, session.lockId);
+
+  return {
+    id: session.id,
+    isNewBest: session.outcome === 'success' && session.durationMs < (previousBestMs ?? Infinity),
+    previousBestMs,
+    unlocked: evaluateBadges(db),
+  };
+}
+
+function edit(db, id, fields) {
+  const { lockId } = db.update('Session', id, v.parse(editableFields, fields));
+  recomputeBest(db, lockId);
+  return { unlocked: evaluateBadges(db) };
+}
+
+function remove(db, id) {
+  recomputeBest(db, db.value('DELETE FROM Session WHERE id = ? RETURNING lockId', [id]));
+}
+
+export const writes = { record, edit, remove };
