@@ -1,0 +1,23 @@
+/**
+ * Phone entry point: hands the real services to the app.
+ */
+
+import { AppRegistry } from 'react-native';
+import App from './App';
+import { name } from './app.json';
+import { createRepository } from './src/repository';
+import * as clock from './src/services/clock';
+import { openDatabase } from './src/services/database';
+import * as screenAwake from './src/services/screenAwake';
+
+const services = {
+  clock,
+  screenAwake,
+  openRepository: async () => createRepository(await openDatabase(), clock),
+};
+
+function PhoneApp() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(name, () => PhoneApp);

@@ -1,0 +1,55 @@
+/**
+ * The modal layer under every dialog and sheet. It shows for as long as it is mounted.
+ * Android's Back, Escape and a tap on the scrim all call `onDismiss`.
+ */
+
+import {
+  KeyboardAvoidingView, Modal, Pressable, StyleSheet,
+} from 'react-native';
+import PropTypes from 'prop-types';
+import { makeStyles, useTheme } from '../../design-system/ThemeContext';
+import ToastOutlet from '../frame/ToastOutlet';
+
+const useStyles = makeStyles((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+}));
+
+function Overlay({ label, onDismiss = () => {}, children }) {
+  const styles = useStyles();
+  const { reduceMotion } = useTheme();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      animationType={reduceMotion ? 'none' : 'fade'}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onDismiss}
+        style={styles.scrim}
+      >
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onDismiss}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </KeyboardAvoidingView>
+      <ToastOutlet />
+    </Modal>
+  );
+}
+
+Overlay.propTypes = {
+  label: PropTypes.string.isRequired,
+  onDismiss: PropTypes.func,
+  children: PropTypes.node.isRequired,
+};
+
+export default Overlay;

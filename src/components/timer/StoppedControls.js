@@ -1,0 +1,28 @@
+/**
+ * The ways out of a stopped attempt other than saving it.
+ */
+
+import PropTypes from 'prop-types';
+import Button from '../../design-system/components/Button';
+import ButtonRow from '../../design-system/components/ButtonRow';
+import Text from '../../design-system/components/Text';
+
+function StoppedControls({ atLimit, onReset, onResume }) {
+  return (
+    <>
+      {atLimit && <Text centred variant="small" tone="muted">Stopped at the 4 hour limit.</Text>}
+      <ButtonRow>
+        <Button grow variant="secondary" icon="refresh" label="Reset" onPress={onReset} />
+        <Button grow variant="secondary" icon="play" label="Resume" disabled={atLimit} onPress={onResume} />
+      </ButtonRow>
+    </>
+  );
+}
+
+StoppedControls.propTypes = {
+  atLimit: PropTypes.bool.isRequired,
+  onReset: PropTypes.func.isRequired,
+  onResume: PropTypes.func.isRequired,
+};
+
+export default StoppedControls;

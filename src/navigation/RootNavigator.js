@@ -1,0 +1,37 @@
+/**
+ * One native stack over the tabs.
+ */
+
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'react-native';
+import { useTheme } from '../design-system/ThemeContext';
+import { themes } from '../design-system/themes';
+import LockDetailScreen from '../screens/locks/LockDetailScreen';
+import LockFormScreen from '../screens/locks/LockFormScreen';
+import { mapValues } from '../utils/objects';
+import { screenLayout, screenOptions } from './screenDefaults';
+import Tabs from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+// The navigator's own background shows between screens during a transition.
+const NAVIGATION_THEMES = mapValues({ light: DefaultTheme, dark: DarkTheme }, (base, scheme) => (
+  { ...base, colors: { ...base.colors, background: themes[scheme].background } }
+));
+
+function RootNavigator() {
+  const { scheme } = useTheme();
+  return (
+    <NavigationContainer theme={NAVIGATION_THEMES[scheme]} documentTitle={{ enabled: false }}>
+      <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
+      <Stack.Navigator screenOptions={screenOptions} screenLayout={screenLayout}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="LockDetail" component={LockDetailScreen} />
+        <Stack.Screen name="LockForm" component={LockFormScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+export default RootNavigator;
