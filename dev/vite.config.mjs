@@ -18,6 +18,8 @@ const jsxInOurFiles = {
 
 export default defineConfig(({ mode }) => ({
   root: fromHere('.'),
+  // One cache per mode, so that the tests' server can run beside yours.
+  cacheDir: fromHere(`../node_modules/.vite/${mode}`),
   plugins: [jsxInOurFiles],
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },

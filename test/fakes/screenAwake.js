@@ -1,0 +1,8 @@
+export function createFakeScreenAwake() {
+  const screenAwake = {
+    isHeld: false,
+    hold() { screenAwake.isHeld = true; },
+    release() { screenAwake.isHeld = false; },
+  };
+  return screenAwake;
+}

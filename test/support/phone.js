@@ -1,0 +1,76 @@
+/**
+ * A pretend phone: fake services, and the real app launched on them.
+ */
+
+import { act, render, screen } from '@testing-library/react-native';
+import App from '../../App';
+import { takeOverAppState } from '../fakes/appState';
+import { createMemoryRepository } from '../fakes/repository';
+import { createFakeScreenAwake } from '../fakes/screenAwake';
+import { addLock, addOpens } from './records';
+import { settle, tap } from './user';
+
+const WINDOW_METRICS = {
+  frame: {
+    x: 0, y: 0, width: 390, height: 844,
+  },
+  insets: {
+    top: 47, right: 0, bottom: 34, left: 0,
+  },
+};
+
+export async function createPhone() {
+  const store = await createMemoryRepository();
+  const reportAppState = takeOverAppState();
+  const services = {
+    clock: store.clock,
+    screenAwake: createFakeScreenAwake(),
+    openRepository: async () => store.repository,
+  };
+
+  const phone = {
+    ...store,
+    ...services,
+
+    async launch(overrides) {
+      render(<App services={{ ...services, ...overrides }} windowMetrics={WINDOW_METRICS} />);
+      await settle();
+    },
+
+    kill() {
+      screen.unmount();
+      store.clock.restartMonotonic();
+    },
+
+    setAppState: (state) => act(async () => reportAppState(state)),
+
+    /** Moves the clock in one jump, then lets a few frames run. */
+    async wait(ms) {
+      store.clock.advance(ms);
+      await settle();
+    },
+
+    /** From an idle Timer: times an attempt and leaves it stopped. */
+    async time(ms) {
+      await tap('Start');
+      await phone.wait(ms);
+      await tap('Stop');
+    },
+
+    async record(ms, outcome = 'Success') {
+      await phone.time(ms);
+      await tap(outcome, 'Save');
+    },
+  };
+  return phone;
+}
+
+/** Launches with one lock, "Brass 4-pin", opened in each of `seconds`, and taps through `steps`. */
+export async function launchWithLock(seconds, ...steps) {
+  const phone = await createPhone();
+  const lockId = await addLock(phone);
+  await addOpens(phone, lockId, seconds);
+  await phone.launch();
+  await tap(...steps);
+  return { ...phone, lockId };
+}

@@ -1,0 +1,33 @@
+/**
+ * Puts records in through the repository, for tests that start from existing data.
+ */
+
+import { NEW_LOCK } from '../../src/rules/lockForm';
+import { toTimestamp } from '../../src/utils/dates';
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+
+export async function addLock({ repository }, fields = {}) {
+  return (await repository.locks.add({ ...NEW_LOCK, name: 'Brass 4-pin', ...fields })).id;
+}
+
+/** A success that starts now, unless `fields` say otherwise. A minute then passes. */
+export function addSession({ repository, clock }, lockId, durationMs, fields = {}) {
+  const startedAt = toTimestamp(clock.now().wall);
+  clock.advance(MINUTE);
+  return repository.sessions.record({
+    lockId, durationMs, startedAt, outcome: 'success', ...fields,
+  });
+}
+
+export async function addOpens(store, lockId, seconds) {
+  const ids = [];
+  for (const duration of seconds) ids.push((await addSession(store, lockId, duration * SECOND)).id);
+  return ids;
+}
+
+export function unlockedKeys({ tables }) {
+  return tables().Badge.filter((badge) => badge.unlockedAt).map((badge) => badge.key);
+}
