@@ -1,5 +1,10 @@
 import uuid from 'react-native-uuid';
-import { BELTS, describeLadder } from '../rules/ladder';
+import {
+  BELTS, describeLadder, toEarnedAt, whyNotClear, whyNotEarn,
+} from '../rules/ladder';
+import Refusal from '../rules/Refusal';
+import { toDay } from '../utils/dates';
+import { evaluateBadges } from './badges';
 
 export function seedBelts(db) {
   BELTS.forEach((belt, index) => db.insert('Belt', { id: uuid.v4(), order: index + 1, ...belt }));
@@ -14,4 +19,24 @@ function list(db) {
 
 const ladder = (db) => describeLadder(list(db));
 
+function enforce(db, beltId, whyNot) {
+  const belts = list(db);
+  const reason = whyNot(belts, belts.find(({ id }) => id === beltId));
+  if (reason) throw new Refusal(reason);
+}
+
+function earn(db, beltId, day) {
+  enforce(db, beltId, whyNotEarn);
+  if (day > toDay(db.now())) throw new Refusal('Choose today or an earlier day');
+  db.update('Belt', beltId, { earnedAt: toEarnedAt(day) });
+  return { unlocked: evaluateBadges(db) };
+}
+
+function clear(db, beltId) {
+  enforce(db, beltId, whyNotClear);
+  db.update('Belt', beltId, { earnedAt: null });
+}
+
 export const reads = { list, ladder };
+
+export const writes = { earn, clear };

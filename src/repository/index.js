@@ -12,9 +12,11 @@ import * as attempt from './attempt';
 import * as badges from './badges';
 import * as belts from './belts';
 import { connect } from './connection';
+import * as drafts from './drafts';
 import * as locks from './locks';
 import * as log from './log';
 import { migrate } from './migrations';
+import * as requirements from './requirements';
 import * as sessions from './sessions';
 
 export function createRepository(database, clock) {
@@ -45,8 +47,10 @@ export function createRepository(database, clock) {
     attempt: bind(attempt),
     badges: bind(badges),
     belts: bind(belts),
+    drafts: bind(drafts),
     locks: bind(locks),
     log: bind(log),
+    requirements: bind(requirements),
     sessions: bind(sessions),
 
     revision: () => revision,

@@ -8,6 +8,7 @@ import { sessionFields } from '../rules/fields';
 import { clearAttempt } from './attempt';
 import { evaluateBadges } from './badges';
 import { currentBest, recomputeBest } from './bests';
+import { detachInvalidProofs } from './requirements';
 
 const editableFields = v.pick(sessionFields, ['outcome', 'note']);
 
@@ -30,6 +31,7 @@ function record(db, { startedAt, ...fields }) {
 function edit(db, id, fields) {
   const { lockId } = db.update('Session', id, v.parse(editableFields, fields));
   recomputeBest(db, lockId);
+  detachInvalidProofs(db);
   return { unlocked: evaluateBadges(db) };
 }
 

@@ -15,15 +15,21 @@ export const orNull = (schema) => v.nullish(schema, null);
 
 export const flag = v.boolean('must be true or false');
 
-export const id = v.pipe(v.string('must be a UUID'), v.uuid('must be a UUID'));
-
-export const optionalText = orNull(v.pipe(text, v.transform((value) => value || null)));
+export const optionalText = orNull(
+  v.pipe(
+    text,
+    v.transform((value) => value || null),
+  ),
+);
 
 export function requiredText(maxLength) {
   return v.pipe(
     text,
     v.nonEmpty("can't be empty"),
-    v.check((value) => countCharacters(value) <= maxLength, `must be ${maxLength} characters or fewer`),
+    v.check(
+      (value) => countCharacters(value) <= maxLength,
+      `must be ${maxLength} characters or fewer`,
+    ),
   );
 }
 
@@ -37,7 +43,9 @@ export function wholeNumber(min, max) {
   );
 }
 
-const oneOf = (options) => v.picklist(options, `must be one of ${options.join(', ')}`);
+export const oneOf = (options) => v.picklist(options, `must be one of ${options.join(', ')}`);
+
+export const id = requiredText(64);
 
 export const requirementText = requiredText(200);
 

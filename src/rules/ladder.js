@@ -2,6 +2,8 @@
  * The belt ladder. Belts come in order, each with `earnedAt`, `doneCount` and `itemCount`.
  */
 
+import { countOf } from '../utils/text';
+
 export const BELTS = [
   { name: 'White', colorHex: '#F2F0EA' },
   { name: 'Yellow', colorHex: '#F2CC2F' },
@@ -43,3 +45,26 @@ export function describeLadder(belts) {
     )),
   };
 }
+
+/** What the checklist still needs, or null. */
+export function itemsLeftMessage({ doneCount, itemCount }) {
+  const left = itemCount - doneCount;
+  return left > 0 ? `Tick ${countOf(left, 'more item')} to earn this belt.` : null;
+}
+
+/** Why the belt cannot be earned now, or null if it can. */
+export function whyNotEarn(belts, belt) {
+  const target = nextTarget(belts);
+  if (belt.earnedAt) return `${belt.name} is already earned`;
+  return belt.id === target.id ? itemsLeftMessage(belt) : `Earn ${target.name.toLowerCase()} first`;
+}
+
+/** Why the belt cannot be cleared now, or null if it can. */
+export function whyNotClear(belts, belt) {
+  const rank = currentRank(belts);
+  return rank && rank.order > belt.order ? `Clear ${rank.name.toLowerCase()} first` : null;
+}
+
+// A belt is earned on a calendar day, which has to read the same in every time zone.
+export const toEarnedAt = (day) => `${day}T12:00:00.000Z`;
+export const earnedDay = (belt) => belt.earnedAt.slice(0, 10);

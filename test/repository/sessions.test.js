@@ -12,9 +12,8 @@ beforeEach(async () => {
 });
 
 test('a tie goes to the earliest start, then to the lowest id', async () => {
-  const tie = async (day) => (
-    await addSession(store, lockId, 42 * SECOND, { startedAt: `2027-01-0${day}T10:00:00.000Z` })
-  ).id;
+  const tie = async (day) => (await addSession(store, lockId, 42 * SECOND, { startedAt: `2027-01-0${day}T10:00:00.000Z` }))
+    .id;
   await tie(5);
   const earliest = [await tie(2), await tie(2), await tie(2)];
   await tie(3);
@@ -23,15 +22,43 @@ test('a tie goes to the earliest start, then to the lowest id', async () => {
 
 test.each([
   ['2026 has a week 53', 'UTC', ['2026-12-21T12:00', '2027-01-01T12:00', '2027-01-04T12:00'], true],
-  ['week 53 is skipped', 'UTC', ['2026-12-14T12:00', '2026-12-21T12:00', '2027-01-04T12:00'], false],
-  ['the middle week comes last', 'UTC', ['2026-06-01T12:00', '2026-06-15T12:00', '2026-06-08T12:00'], true],
-  ['one week has 167 hours', 'America/New_York', ['2026-02-23T12:00', '2026-03-08T23:30', '2026-03-09T00:30'], true],
-  ['those moments make two weeks', 'UTC', ['2026-02-23T17:00', '2026-03-09T03:30', '2026-03-09T04:30'], false],
-  ['Monday starts early', 'Pacific/Kiritimati', ['2026-06-07T23:59', '2026-06-08T00:00', '2026-06-15T00:00'], true],
+  [
+    'week 53 is skipped',
+    'UTC',
+    ['2026-12-14T12:00', '2026-12-21T12:00', '2027-01-04T12:00'],
+    false,
+  ],
+  [
+    'the middle week comes last',
+    'UTC',
+    ['2026-06-01T12:00', '2026-06-15T12:00', '2026-06-08T12:00'],
+    true,
+  ],
+  [
+    'one week has 167 hours',
+    'America/New_York',
+    ['2026-02-23T12:00', '2026-03-08T23:30', '2026-03-09T00:30'],
+    true,
+  ],
+  [
+    'those moments make two weeks',
+    'UTC',
+    ['2026-02-23T17:00', '2026-03-09T03:30', '2026-03-09T04:30'],
+    false,
+  ],
+  [
+    'Monday starts early',
+    'Pacific/Kiritimati',
+    ['2026-06-07T23:59', '2026-06-08T00:00', '2026-06-15T00:00'],
+    true,
+  ],
 ])('the streak when %s, in %s', async (_, zone, localTimes, expected) => {
   global.setTimeZone(zone);
   for (const localTime of localTimes) {
-    await addSession(store, lockId, SECOND, { outcome: 'fail', startedAt: new Date(localTime).toISOString() });
+    await addSession(store, lockId, SECOND, {
+      outcome: 'fail',
+      startedAt: new Date(localTime).toISOString(),
+    });
   }
   expect(unlockedKeys(store)).toEqual(expected ? ['weekly-streak'] : []);
 });

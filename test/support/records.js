@@ -28,6 +28,23 @@ export async function addOpens(store, lockId, seconds) {
   return ids;
 }
 
+export const beltId = ({ repository }, name) => (
+  repository.belts.list().find((belt) => belt.name === name).id
+);
+
+export async function addItem(store, beltName, text, { done, lockId, sessionId } = {}) {
+  const { requirements } = store.repository;
+  const { id } = await requirements.add(beltId(store, beltName), text);
+  if (done) await requirements.setDone(id, true);
+  if (lockId) await requirements.linkLock(id, lockId);
+  if (sessionId) await requirements.attachSession(id, sessionId);
+  return id;
+}
+
+export async function earnBelts({ repository: { belts } }, count) {
+  for (const { id } of belts.list().slice(0, count)) await belts.earn(id, '2027-01-02');
+}
+
 export function unlockedKeys({ tables }) {
   return tables().Badge.filter((badge) => badge.unlockedAt).map((badge) => badge.key);
 }
