@@ -57,8 +57,10 @@ module.exports = {
         'no-restricted-globals': [
           'error',
           ...['fetch', 'XMLHttpRequest', 'WebSocket'].map((name) => ({ name, message: OFFLINE })),
-          ...['structuredClone', 'TextDecoder', 'crypto', 'Iterator']
-            .map((name) => ({ name, message: NOT_IN_HERMES })),
+          ...['structuredClone', 'TextDecoder', 'crypto', 'Iterator'].map((name) => ({
+            name,
+            message: NOT_IN_HERMES,
+          })),
         ],
         'no-restricted-imports': [
           'error',
@@ -67,15 +69,18 @@ module.exports = {
         ],
         'no-restricted-properties': [
           'error',
-          ...['fetch', 'XMLHttpRequest', 'WebSocket']
-            .map((property) => ({ property, message: OFFLINE })),
+          ...['fetch', 'XMLHttpRequest', 'WebSocket'].map((property) => ({
+            property,
+            message: OFFLINE,
+          })),
           ...['toSorted', 'groupBy'].map((property) => ({ property, message: NOT_IN_HERMES })),
         ],
         'no-restricted-syntax': [
           'error',
           'ForInStatement',
           {
-            selector: 'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
+            selector:
+              'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
             message: `Iterator helper: ${NOT_IN_HERMES}`,
           },
         ],
@@ -83,7 +88,7 @@ module.exports = {
     },
     {
       // These wrap one core component and pass its props through.
-      files: ['src/design-system/components/**', 'src/components/FormField.js'],
+      files: ['src/design-system/components/**', 'src/components/**/{Form,Draft}Field.js'],
       rules: { 'react/jsx-props-no-spreading': 'off' },
     },
     {

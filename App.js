@@ -34,6 +34,7 @@ function App({ services, windowMetrics = initialWindowMetrics }) {
 App.propTypes = {
   services: PropTypes.shape({
     openRepository: PropTypes.func.isRequired,
+    clipboard: PropTypes.shape({}).isRequired,
     clock: PropTypes.shape({}).isRequired,
     screenAwake: PropTypes.shape({}).isRequired,
   }).isRequired,

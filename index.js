@@ -6,11 +6,13 @@ import { AppRegistry } from 'react-native';
 import App from './App';
 import { name } from './app.json';
 import { createRepository } from './src/repository';
+import * as clipboard from './src/services/clipboard';
 import * as clock from './src/services/clock';
 import { openDatabase } from './src/services/database';
 import * as screenAwake from './src/services/screenAwake';
 
 const services = {
+  clipboard,
   clock,
   screenAwake,
   openRepository: async () => createRepository(await openDatabase(), clock),

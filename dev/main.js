@@ -7,6 +7,7 @@ import App from '../App';
 import { name } from '../app.json';
 import { createRepository } from '../src/repository';
 import * as clock from '../src/services/clock';
+import * as clipboard from './services/clipboard';
 import * as screenAwake from './services/screenAwake';
 import { openStoredDatabase } from './services/storedDatabase';
 
@@ -23,7 +24,9 @@ async function openRepository() {
   return createRepository(database, clock);
 }
 
-const services = { clock, screenAwake, openRepository };
+const services = {
+  clipboard, clock, screenAwake, openRepository,
+};
 
 // A phone has every font from the start. A browser would fetch each when it is first needed.
 document.fonts.forEach((font) => font.load());

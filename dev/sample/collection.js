@@ -11,21 +11,34 @@ export const SAMPLE_LOCKS = [
   },
   {
     lock: {
-      name: 'Brass 4-pin', maker: 'Master Lock', model: '140', pinCount: 4, hasSecurityPins: true,
+      name: 'Brass 4-pin',
+      maker: 'Master Lock',
+      model: '140',
+      pinCount: 4,
+      hasSecurityPins: true,
     },
     belt: 'Yellow',
     practice: { fromDay: 104, seconds: [170, 22], odds: 85 },
   },
   {
     lock: {
-      name: 'Spare deadbolt', maker: 'Kwikset', model: '660', pinCount: 5, type: 'deadbolt',
+      name: 'Spare deadbolt',
+      maker: 'Kwikset',
+      model: '660',
+      pinCount: 5,
+      type: 'deadbolt',
     },
     belt: 'Yellow',
     practice: { fromDay: 12, seconds: [300, 240], odds: 0 },
   },
   {
     lock: {
-      name: 'Titalium', maker: 'ABUS', model: '64TI/50', pinCount: 5, owned: false, notes: 'On loan from the Thursday meetup.',
+      name: 'Titalium',
+      maker: 'ABUS',
+      model: '64TI/50',
+      pinCount: 5,
+      owned: false,
+      notes: 'On loan from the Thursday meetup.',
     },
     belt: 'Orange',
     practice: { fromDay: 70, seconds: [260, 50], odds: 72 },
@@ -44,14 +57,22 @@ export const SAMPLE_LOCKS = [
   },
   {
     lock: {
-      name: 'Blue lockout', maker: 'ABUS', model: '72/40', pinCount: 6, hasSecurityPins: true,
+      name: 'Blue lockout',
+      maker: 'ABUS',
+      model: '72/40',
+      pinCount: 6,
+      hasSecurityPins: true,
     },
     belt: 'Green',
     practice: { fromDay: 9, seconds: [420, 400], odds: 0 },
   },
   {
     lock: {
-      name: 'Gamma', maker: 'Burg Wächter', model: '700/55', pinCount: 6, hasSecurityPins: true,
+      name: 'Gamma',
+      maker: 'Burg Wächter',
+      model: '700/55',
+      pinCount: 6,
+      hasSecurityPins: true,
     },
     belt: 'Blue',
   },

@@ -21,12 +21,17 @@ const claimed = new Set();
 
 /** Each tab has its own copy in memory, so a second one would overwrite the first's data. */
 function claimForThisTab(name) {
-  return claimed.has(name) || new Promise((resolve, reject) => {
-    navigator.locks.request(`last-pin-${name}`, { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, () => {
-      resolve(claimed.add(name));
-      return new Promise(() => {});
-    }).catch(() => reject(new Refusal('Last Pin is open in another tab. Close that one to use it here.')));
-  });
+  return (
+    claimed.has(name)
+    || new Promise((resolve, reject) => {
+      navigator.locks
+        .request(`last-pin-${name}`, { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, () => {
+          resolve(claimed.add(name));
+          return new Promise(() => {});
+        })
+        .catch(() => reject(new Refusal('Last Pin is open in another tab. Close that one to use it here.')));
+    })
+  );
 }
 
 export async function openStoredDatabase(name) {
@@ -61,6 +66,8 @@ export async function openStoredDatabase(name) {
     if (sql === 'COMMIT') {
       commits += 1;
       storeSoon();
+      // A hidden page may be on its way out, and has nothing to paint.
+      if (document.hidden) storeSoon.flush();
     }
     return rows;
   }

@@ -38,3 +38,14 @@ export const beltShape = PropTypes.shape({
   state: PropTypes.oneOf(['earned', 'target', 'locked']),
   progress: PropTypes.number,
 });
+
+export const requirementShape = PropTypes.shape({
+  id: PropTypes.string.isRequired,
+  text: PropTypes.string.isRequired,
+  done: PropTypes.bool.isRequired,
+  lockId: PropTypes.string,
+  sessionId: PropTypes.string,
+  proofUrl: PropTypes.string,
+  lock: lockShape,
+  session: PropTypes.shape({}),
+});

@@ -3,13 +3,16 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 
 /**
  * Holds back every way off a screen that has unsaved changes: its Back button, the system's, and
- * the swipe. `isAsking` is then true until `stay` or `leave`. `leave` itself never asks.
+ * the swipe. Unless `trySaving` then succeeds, `isAsking` is true until `stay` or `leave`.
+ * `leave` itself never asks.
  */
-export default function useLeaveGuard(hasChanges) {
+export default function useLeaveGuard(hasChanges, trySaving) {
   const navigation = useNavigation();
   const [phase, setPhase] = useState('staying');
 
-  usePreventRemove(hasChanges && phase !== 'leaving', () => setPhase('asking'));
+  usePreventRemove(hasChanges && phase !== 'leaving', async () => {
+    setPhase(await trySaving?.() ? 'leaving' : 'asking');
+  });
 
   useEffect(() => {
     if (phase === 'leaving') navigation.goBack();

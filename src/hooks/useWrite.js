@@ -3,7 +3,7 @@ import { useServices } from '../context/ServicesContext';
 import { useShowToast } from '../context/ToastContext';
 import Refusal from '../rules/Refusal';
 
-export const SAVE_FAILED = "Couldn't save — try again";
+const SAVE_FAILED = "Couldn't save — try again";
 
 /**
  * Returns `write(action)`, which runs `action(repository)` and tells the user of new badges or of

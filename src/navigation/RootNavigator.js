@@ -9,6 +9,8 @@ import { useTheme } from '../design-system/ThemeContext';
 import { themes } from '../design-system/themes';
 import LockDetailScreen from '../screens/locks/LockDetailScreen';
 import LockFormScreen from '../screens/locks/LockFormScreen';
+import BeltDetailScreen from '../screens/roadmap/BeltDetailScreen';
+import SubmissionScreen from '../screens/submission/SubmissionScreen';
 import { mapValues } from '../utils/objects';
 import { screenLayout, screenOptions } from './screenDefaults';
 import Tabs from './Tabs';
@@ -29,6 +31,8 @@ function RootNavigator() {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="LockDetail" component={LockDetailScreen} />
         <Stack.Screen name="LockForm" component={LockFormScreen} />
+        <Stack.Screen name="BeltDetail" component={BeltDetailScreen} />
+        <Stack.Screen name="Submission" component={SubmissionScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,6 +1,9 @@
 import { expect, test } from './app';
 
-test('deep in the Log, an edit, a delete and a visit elsewhere keep the scroll position', async ({ page, app }) => {
+test('deep in the Log, an edit, a delete and a visit elsewhere keep the scroll position', async ({
+  page,
+  app,
+}) => {
   await page.goto('/?sample');
   await app.tap('Log');
   const scroller = await app.logRows.first().evaluateHandle((row) => {
@@ -8,15 +11,27 @@ test('deep in the Log, an edit, a delete and a visit elsewhere keep the scroll p
     while (getComputedStyle(element).overflowY !== 'auto') element = element.parentElement;
     return element;
   });
-  await expect.poll(() => scroller.evaluate((list) => {
-    list.scrollBy(0, 400);
-    return list.scrollTop;
-  }), { intervals: [100], timeout: 60000 }).toBeGreaterThan(8000);
+  await expect
+    .poll(
+      () => scroller.evaluate((list) => {
+        list.scrollBy(0, 400);
+        return list.scrollTop;
+      }),
+      { intervals: [100], timeout: 60000 },
+    )
+    .toBeGreaterThan(8000);
 
-  const rowAt = async (minY) => (await page.waitForFunction(([list, top]) => {
-    const row = [...list.querySelectorAll('button')].find((each) => each.getBoundingClientRect().y > top);
-    return row && { name: row.ariaLabel, y: Math.round(row.getBoundingClientRect().y) };
-  }, [scroller, minY])).jsonValue();
+  const rowAt = async (minY) => (
+    await page.waitForFunction(
+      ([list, top]) => {
+        const row = [...list.querySelectorAll('button')].find(
+          (each) => each.getBoundingClientRect().y > top,
+        );
+        return row && { name: row.ariaLabel, y: Math.round(row.getBoundingClientRect().y) };
+      },
+      [scroller, minY],
+    )
+  ).jsonValue();
   const below = async () => (await rowAt(450)).name;
   await below();
   const anchor = await rowAt(200);

@@ -5,7 +5,10 @@ test.beforeEach(async ({ page, app }) => {
   await app.addLock('Brass 4-pin');
 });
 
-test('a pick is timed and saved, with a reload while running, while stopped and after Save', async ({ page, app }) => {
+test('a pick is timed and saved, with a reload while running, while stopped and after Save', async ({
+  page,
+  app,
+}) => {
   await app.run();
   await page.reload();
   await app.tap('Timer, running', 'Stop', 'Success');
@@ -21,7 +24,9 @@ test('a pick is timed and saved, with a reload while running, while stopped and 
 
   await page.reload();
   await app.tap('Log');
-  await expect(app.logRows).toHaveAccessibleName(new RegExp(`Light tension, ${time}, Best, Success$`));
+  await expect(app.logRows).toHaveAccessibleName(
+    new RegExp(`Light tension, ${time}, Best, Success$`),
+  );
   await app.tap('Locks');
   await expect(app.control(/^Brass 4-pin/)).toContainText(`${time.slice(0, 5)}OwnedOpened`);
   await app.tap('Badges');
@@ -55,7 +60,10 @@ test('a double tap on Start, Stop or Save does no harm', async ({ app }) => {
   await expect(app.control('Timer, running')).toBeHidden();
 });
 
-test('Stop acts on touch-down anywhere on the display, and from the keyboard', async ({ page, app }) => {
+test('Stop acts on touch-down anywhere on the display, and from the keyboard', async ({
+  page,
+  app,
+}) => {
   await app.run();
   await page.mouse.move(60, 260);
   await page.mouse.down();
@@ -85,7 +93,10 @@ test('a second tab waits for the first to close', async ({ page, context, app })
   await expect(second.text('Brass 4-pin')).toBeVisible();
 });
 
-test('a wide window frames the app, and links to sample data in a store of its own', async ({ page, app }) => {
+test('a wide window frames the app, and links to sample data in a store of its own', async ({
+  page,
+  app,
+}) => {
   await page.setViewportSize({ width: 1280, height: 900 });
   expect(await page.getByRole('main').boundingBox()).toMatchObject({ width: 390, height: 844 });
 

@@ -5,6 +5,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import App from '../../App';
 import { takeOverAppState } from '../fakes/appState';
+import { createFakeClipboard } from '../fakes/clipboard';
 import { createMemoryRepository } from '../fakes/repository';
 import { createFakeScreenAwake } from '../fakes/screenAwake';
 import { addLock, addOpens } from './records';
@@ -23,6 +24,7 @@ export async function createPhone() {
   const store = await createMemoryRepository();
   const reportAppState = takeOverAppState();
   const services = {
+    clipboard: createFakeClipboard(),
     clock: store.clock,
     screenAwake: createFakeScreenAwake(),
     openRepository: async () => store.repository,

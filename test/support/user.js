@@ -43,21 +43,24 @@ export async function tap(...names) {
 export const type = (label, text) => act(async () => fireEvent.changeText(field(label), text));
 
 export function textOf(node) {
-  return typeof node === 'string' ? node.replace(ICON_GLYPH, '') : node.children.map(textOf).join('');
+  return typeof node === 'string'
+    ? node.replace(ICON_GLYPH, '')
+    : node.children.map(textOf).join('');
 }
 
 const textsIn = (queries) => queries.queryAllByText(/./).map(textOf);
 
 export const visibleText = () => textsIn(screen);
 
-export const toasts = () => screen.UNSAFE_root
-  .findAll((node) => node.type === 'View' && node.props.role === 'log')
-  .flatMap((outlet) => textsIn(within(outlet)));
+export const toasts = () => screen.UNSAFE_root.findAll((node) => node.type === 'View' && node.props.role === 'log').flatMap(
+  (outlet) => textsIn(within(outlet)),
+);
 
 export const digits = () => textOf(screen.getByRole('timer'));
 
 /** The spoken labels that match a pattern, in order. */
-export const labels = (pattern) => inFront().queryAllByLabelText(pattern)
+export const labels = (pattern) => inFront()
+  .queryAllByLabelText(pattern)
   .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
 
 export const logRows = () => labels(/, (Success|Fail)$/);

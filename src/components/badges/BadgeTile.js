@@ -28,7 +28,10 @@ const styles = StyleSheet.create({
   wide: { flexBasis: '45%' },
   title: { marginTop: spacing.xs },
   progress: {
-    ...row, alignSelf: 'stretch', gap: spacing.sm, marginTop: 'auto',
+    ...row,
+    alignSelf: 'stretch',
+    gap: spacing.sm,
+    marginTop: 'auto',
   },
 });
 
@@ -38,7 +41,12 @@ function BadgeTile({ badge }) {
     title, unlockedAt, progress, goal,
   } = badge;
   const caption = unlockedAt ? formatDate(unlockedAt) : badge.condition;
-  const spoken = [title, unlockedAt ? 'unlocked' : 'locked', caption, progress !== null && `${progress} of ${goal}`];
+  const spoken = [
+    title,
+    unlockedAt ? 'unlocked' : 'locked',
+    caption,
+    progress !== null && `${progress} of ${goal}`,
+  ];
 
   return (
     <Card
@@ -49,8 +57,12 @@ function BadgeTile({ badge }) {
       style={[styles.tile, fontScale > LARGE_TEXT_SCALE && styles.wide]}
     >
       <Medal icon={badge.icon} unlocked={Boolean(unlockedAt)} />
-      <Text centred variant="smallStrong" style={styles.title}>{title}</Text>
-      <Text centred variant="caption" tone="muted">{caption}</Text>
+      <Text centred variant="smallStrong" style={styles.title}>
+        {title}
+      </Text>
+      <Text centred variant="caption" tone="muted">
+        {caption}
+      </Text>
       {progress !== null && (
         <View style={styles.progress}>
           <ProgressBar fraction={progress / goal} />

@@ -12,7 +12,13 @@ function FailureScreen({ title, message, onRetry }) {
   return (
     <Screen header={<TabHeader title="Last Pin" />}>
       <ScrollBody>
-        <EmptyState icon="warning-outline" title={title} message={message} actionLabel="Retry" onAction={onRetry} />
+        <EmptyState
+          icon="warning-outline"
+          title={title}
+          message={message}
+          actionLabel="Retry"
+          onAction={onRetry}
+        />
       </ScrollBody>
     </Screen>
   );

@@ -28,7 +28,9 @@ function RepositoryGate({ services, children }) {
   return (
     <FailureScreen
       title="Couldn't open your data"
-      message={`${error instanceof Refusal ? error.message : OPEN_FAILED} Nothing has been changed or deleted.`}
+      message={`${
+        error instanceof Refusal ? error.message : OPEN_FAILED
+      } Nothing has been changed or deleted.`}
       onRetry={() => {
         setResult({});
         open();

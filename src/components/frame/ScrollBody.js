@@ -8,19 +8,28 @@ import { column, spacing } from '../../design-system/spacing';
 
 const styles = StyleSheet.create({
   content: {
-    ...column, flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm,
+    ...column,
+    flexGrow: 1,
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: spacing.sm,
   },
 });
 
-function ScrollBody({ style, children }) {
+function ScrollBody({ ref, style, children }) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, style]}>
+    <ScrollView
+      ref={ref}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, style]}
+    >
       {children}
     </ScrollView>
   );
 }
 
 ScrollBody.propTypes = {
+  ref: PropTypes.shape({}),
   style: PropTypes.oneOfType([PropTypes.object, PropTypes.array]),
   children: PropTypes.node.isRequired,
 };

@@ -51,16 +51,39 @@ function LockFields({ control, onNext }) {
         {renderWords('model', 'Model', 'pinCount', styles.half)}
       </View>
       <View>
-        <Text variant="label" tone="muted">Type</Text>
-        <ChipGroup label="Type" options={TYPE_OPTIONS} value={type.value} onChange={type.onChange} />
+        <Text variant="label" tone="muted">
+          Type
+        </Text>
+        <ChipGroup
+          label="Type"
+          options={TYPE_OPTIONS}
+          value={type.value}
+          onChange={type.onChange}
+        />
       </View>
-      <FormField control={control} name="pinCount" label="Pin count" placeholder="1 to 12, or blank" inputMode="numeric" />
+      <FormField
+        control={control}
+        name="pinCount"
+        label="Pin count"
+        placeholder="1 to 12, or blank"
+        inputMode="numeric"
+      />
       <BeltTagField value={beltTag.value} onChange={beltTag.onChange} />
       <Card divided>
-        <SwitchRow label="Security pins" value={securityPins.value} onChange={securityPins.onChange} />
+        <SwitchRow
+          label="Security pins"
+          value={securityPins.value}
+          onChange={securityPins.onChange}
+        />
         <SwitchRow label="Owned" value={owned.value} onChange={owned.onChange} />
       </Card>
-      <FormField multiline control={control} name="notes" label="Notes" placeholder="Tension, pick, binding order…" />
+      <FormField
+        multiline
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="Tension, pick, binding order…"
+      />
     </>
   );
 }

@@ -21,7 +21,11 @@ import NoLockMatches from './NoLockMatches';
 const TITLE = 'Choose a lock';
 
 const NO_LOCKS = (
-  <EmptyState icon="lock-closed-outline" title="No locks yet" message="Add one on the Locks tab and it will be here." />
+  <EmptyState
+    icon="lock-closed-outline"
+    title="No locks yet"
+    message="Add one on the Locks tab and it will be here."
+  />
 );
 
 const styles = StyleSheet.create({
@@ -34,18 +38,13 @@ function LockPicker({
   const [query, setQuery] = useState('');
   const locks = useQuery((repository) => recentlyTimedFirst(repository.locks.list()), []);
 
-  const choose = (lockId) => {
-    onClose();
-    onChoose(lockId);
-  };
-
   const renderItem = ({ item }) => (
     <ChoiceRow
       icon={item.opened ? 'lock-open-outline' : 'lock-closed-outline'}
       label={item.name}
       detail={joinParts([describeLock(item), item.beltName, !item.owned && 'Not owned'])}
       chosen={item.id === chosenId}
-      onPress={() => choose(item.id)}
+      onPress={() => onChoose(item.id)}
     />
   );
 
@@ -56,7 +55,12 @@ function LockPicker({
           <SearchField label="Search locks" value={query} onChangeText={setQuery} />
         </View>
         {noneLabel && query === '' && (
-          <ChoiceRow icon="remove-circle-outline" label={noneLabel} chosen={chosenId === null} onPress={() => choose(null)} />
+          <ChoiceRow
+            icon="remove-circle-outline"
+            label={noneLabel}
+            chosen={chosenId === null}
+            onPress={() => onChoose(null)}
+          />
         )}
         <ListBody
           edgeToEdge

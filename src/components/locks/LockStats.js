@@ -13,7 +13,10 @@ import { formatCount } from '../../utils/text';
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   figure: {
-    flexGrow: 1, flexBasis: '40%', gap: 2, paddingVertical: spacing.md,
+    flexGrow: 1,
+    flexBasis: '40%',
+    gap: 2,
+    paddingVertical: spacing.md,
   },
 });
 
@@ -27,9 +30,19 @@ function LockStats({ bestMs = null, stats }) {
   return (
     <View style={styles.grid}>
       {figures.map(({ label, value, tone }) => (
-        <Card accessible key={label} role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
-          <Text variant="label" tone="muted">{label}</Text>
-          <Text tabular variant="title" tone={tone} maxFontSizeMultiplier={1.15}>{value}</Text>
+        <Card
+          accessible
+          key={label}
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={styles.figure}
+        >
+          <Text variant="label" tone="muted">
+            {label}
+          </Text>
+          <Text tabular variant="title" tone={tone} maxFontSizeMultiplier={1.15}>
+            {value}
+          </Text>
         </Card>
       ))}
     </View>

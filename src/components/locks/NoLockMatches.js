@@ -6,7 +6,11 @@ import EmptyState from '../../design-system/components/EmptyState';
 
 function NoLockMatches() {
   return (
-    <EmptyState icon="search" title="No locks match" message="Try part of a name, a maker or a model." />
+    <EmptyState
+      icon="search"
+      title="No locks match"
+      message="Try part of a name, a maker or a model."
+    />
   );
 }
 

@@ -22,7 +22,11 @@ const styles = StyleSheet.create({
   ends: { ...row, flexWrap: 'wrap', justifyContent: 'space-between' },
 });
 
-const TITLE = <Text role="heading" aria-level={2} variant="subheading">Progress</Text>;
+const TITLE = (
+  <Text role="heading" aria-level={2} variant="subheading">
+    Progress
+  </Text>
+);
 
 function ProgressCard({ lockId }) {
   const today = useToday();
@@ -40,7 +44,10 @@ function ProgressCard({ lockId }) {
     );
   }
 
-  const { points, ticks } = layOutProgress(opens.map((open) => open.durationMs), earlierBestMs);
+  const { points, ticks } = layOutProgress(
+    opens.map((open) => open.durationMs),
+    earlierBestMs,
+  );
   const offScale = points.filter((point) => point.isOffScale).length;
   const [first, last] = [opens[0], opens.at(-1)];
   const span = opens.length === 1 ? 'First open' : `Last ${opens.length} opens`;
@@ -50,7 +57,9 @@ function ProgressCard({ lockId }) {
     <Card style={styles.card}>
       <View style={styles.ends}>
         {TITLE}
-        <Text variant="caption" tone="muted">{span}</Text>
+        <Text variant="caption" tone="muted">
+          {span}
+        </Text>
       </View>
       <ProgressPlot
         label={`${span}: ${ends.map((open) => formatSeconds(open.durationMs)).join(' to ')}`}
@@ -59,7 +68,9 @@ function ProgressCard({ lockId }) {
       />
       <View style={ends.length > 1 && styles.ends}>
         {ends.map(({ id, startedAt }) => (
-          <Text centred key={id} variant="caption" tone="muted">{formatRelativeDay(startedAt, today)}</Text>
+          <Text centred key={id} variant="caption" tone="muted">
+            {formatRelativeDay(startedAt, today)}
+          </Text>
         ))}
       </View>
       {opens.length > 1 && (

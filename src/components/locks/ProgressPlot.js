@@ -51,10 +51,26 @@ function ProgressPlot({ label, points, ticks }) {
             </SvgText>
           </Fragment>
         ))}
-        <Path d={marks(onScale, DOT)} stroke={colors.outline} strokeWidth={6} strokeLinecap="round" />
+        <Path
+          d={marks(onScale, DOT)}
+          stroke={colors.outline}
+          strokeWidth={6}
+          strokeLinecap="round"
+        />
         <Path d={bestLine(points)} stroke={colors.accent} strokeWidth={2} fill="none" />
-        <Path d={marks(records, DOT)} stroke={colors.accent} strokeWidth={8} strokeLinecap="round" />
-        <Path d={marks(points.filter((point) => point.isOffScale), ARROW)} fill={colors.outline} />
+        <Path
+          d={marks(records, DOT)}
+          stroke={colors.accent}
+          strokeWidth={8}
+          strokeLinecap="round"
+        />
+        <Path
+          d={marks(
+            points.filter((point) => point.isOffScale),
+            ARROW,
+          )}
+          fill={colors.outline}
+        />
       </Svg>
     </View>
   );

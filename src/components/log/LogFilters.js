@@ -26,6 +26,12 @@ const styles = StyleSheet.create({
 function LogFilters({ lock, outcome, onChange }) {
   const [isPicking, setIsPicking] = useState(false);
   const lockLabel = lock?.name ?? ALL_LOCKS;
+
+  const handleChooseLock = (lockId) => {
+    setIsPicking(false);
+    onChange({ lockId });
+  };
+
   return (
     <View style={styles.filters}>
       <Chip
@@ -45,7 +51,7 @@ function LogFilters({ lock, outcome, onChange }) {
         <LockPicker
           chosenId={lock?.id}
           noneLabel={ALL_LOCKS}
-          onChoose={(lockId) => onChange({ lockId })}
+          onChoose={handleChooseLock}
           onClose={() => setIsPicking(false)}
         />
       )}

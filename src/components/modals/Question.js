@@ -20,7 +20,11 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   card: {
-    width: '100%', maxWidth: 340, flexShrink: 1, padding: spacing.xl, gap: spacing.xl,
+    width: '100%',
+    maxWidth: 340,
+    flexShrink: 1,
+    padding: spacing.xl,
+    gap: spacing.xl,
   },
   words: { gap: spacing.sm },
 });
@@ -37,12 +41,19 @@ function Question({ question, onConfirm, onCancel }) {
     <SafeAreaView style={styles.stage}>
       <Card style={styles.card}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.words}>
-          <Text role="heading" aria-level={2} variant="heading">{question.title}</Text>
+          <Text role="heading" aria-level={2} variant="heading">
+            {question.title}
+          </Text>
           <Text tone="muted">{question.message}</Text>
         </ScrollView>
         <ButtonRow>
           <Button grow variant="secondary" label="Cancel" onPress={onCancel} />
-          <Button grow variant={question.harmless ? 'primary' : 'danger'} label={question.confirmLabel} onPress={onConfirm} />
+          <Button
+            grow
+            variant={question.harmless ? 'primary' : 'danger'}
+            label={question.confirmLabel}
+            onPress={onConfirm}
+          />
         </ButtonRow>
       </Card>
     </SafeAreaView>

@@ -13,7 +13,14 @@ const KNOT = 'M19 1h6q2.5 0 2.5 2.5v9q0 3 -2.5 4h-6q-2.5 -1 -2.5 -4v-9q0 -2.5 2.
 function BeltKnot({ color }) {
   const { colors } = useTheme();
   return (
-    <Svg aria-hidden width={44} height={29} fill={color} stroke={colors.outline} strokeLinejoin="round">
+    <Svg
+      aria-hidden
+      width={44}
+      height={29}
+      fill={color}
+      stroke={colors.outline}
+      strokeLinejoin="round"
+    >
       <Path d={BAND_AND_TAILS} />
       <Path d={KNOT} />
     </Svg>

@@ -30,7 +30,13 @@ function Digits({ compact }) {
   return (
     <Text tabular role="timer" variant="stopwatch" allowFontScaling={false} style={sizes.seconds}>
       {formatSeconds(elapsedMs)}
-      <Text tabular variant="stopwatch" tone="muted" allowFontScaling={false} style={sizes.hundredths}>
+      <Text
+        tabular
+        variant="stopwatch"
+        tone="muted"
+        allowFontScaling={false}
+        style={sizes.hundredths}
+      >
         {formatHundredths(elapsedMs)}
       </Text>
     </Text>

@@ -42,7 +42,9 @@ function NewBestBanner({ bestMs, previousBestMs = null }) {
         <Text variant="bodyStrong">{TITLE}</Text>
         <Text variant="small">{margin}</Text>
       </View>
-      <Text tabular variant="subheading" tone="accent" maxFontSizeMultiplier={1.3}>{formatPrecise(bestMs)}</Text>
+      <Text tabular variant="subheading" tone="accent" maxFontSizeMultiplier={1.3}>
+        {formatPrecise(bestMs)}
+      </Text>
     </Animated.View>
   );
 }

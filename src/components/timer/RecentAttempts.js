@@ -15,10 +15,17 @@ import { OUTCOMES } from '../log/outcomes';
 
 const styles = StyleSheet.create({
   recent: {
-    ...row, flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.xs, marginBottom: spacing.xs,
+    ...row,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    marginBottom: spacing.xs,
   },
   times: {
-    ...row, flexWrap: 'wrap', flexShrink: 1, gap: spacing.xs,
+    ...row,
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    gap: spacing.xs,
   },
 });
 
@@ -26,19 +33,25 @@ function RecentAttempts({ lockId }) {
   const sessions = useQuery(({ log }) => log.list({ lockId, limit: 3 }), [lockId]);
   if (sessions.length === 0) return null;
 
-  const attempts = sessions.map(({ id, outcome, durationMs }) => (
-    { id, ...OUTCOMES[outcome], time: formatPrecise(durationMs) }
-  ));
+  const attempts = sessions.map(({ id, outcome, durationMs }) => ({
+    id,
+    ...OUTCOMES[outcome],
+    time: formatPrecise(durationMs),
+  }));
   const spoken = attempts.map(({ label, time }) => `${label} ${time}`).join(', ');
 
   return (
     <View accessible role="group" aria-label={`Recent: ${spoken}`} style={styles.recent}>
-      <Text variant="caption" tone="muted">Recent</Text>
+      <Text variant="caption" tone="muted">
+        Recent
+      </Text>
       <View style={styles.times}>
         {attempts.map(({
           id, time, icon, tone,
         }) => (
-          <Tag key={id} label={time} tone={tone}><Icon name={icon} size={12} tone={tone} /></Tag>
+          <Tag key={id} label={time} tone={tone}>
+            <Icon name={icon} size={12} tone={tone} />
+          </Tag>
         ))}
       </View>
     </View>

@@ -17,11 +17,20 @@ function RunControls({
 }) {
   return (
     <View style={styles.controls}>
-      <Button large variant="secondary" label="Reset" disabled={!running} onPress={onReset} style={styles.reset} />
+      <Button
+        large
+        variant="secondary"
+        label="Reset"
+        disabled={!running}
+        onPress={onReset}
+        style={styles.reset}
+      />
       {/* Stop acts on touch-down. Screen readers and keyboards send only onPress. */}
-      {running
-        ? <Button large grow icon="stop" label="Stop" onPressIn={onStop} onPress={onStop} />
-        : <Button large grow icon="play" label="Start" onPress={onStart} />}
+      {running ? (
+        <Button large grow icon="stop" label="Stop" onPressIn={onStop} onPress={onStop} />
+      ) : (
+        <Button large grow icon="play" label="Start" onPress={onStart} />
+      )}
     </View>
   );
 }

@@ -10,10 +10,21 @@ import Text from '../../design-system/components/Text';
 function StoppedControls({ atLimit, onReset, onResume }) {
   return (
     <>
-      {atLimit && <Text centred variant="small" tone="muted">Stopped at the 4 hour limit.</Text>}
+      {atLimit && (
+        <Text centred variant="small" tone="muted">
+          Stopped at the 4 hour limit.
+        </Text>
+      )}
       <ButtonRow>
         <Button grow variant="secondary" icon="refresh" label="Reset" onPress={onReset} />
-        <Button grow variant="secondary" icon="play" label="Resume" disabled={atLimit} onPress={onResume} />
+        <Button
+          grow
+          variant="secondary"
+          icon="play"
+          label="Resume"
+          disabled={atLimit}
+          onPress={onResume}
+        />
       </ButtonRow>
     </>
   );

@@ -47,9 +47,20 @@ function TimedLockCard({
         {lock.beltColor && <BeltDot color={lock.beltColor} size={14} />}
         <View style={styles.words}>
           <Text variant="bodyStrong">{lock.name}</Text>
-          {detail !== '' && <Text variant="small" tone="muted" numberOfLines={1}>{detail}</Text>}
+          {detail !== '' && (
+            <Text variant="small" tone="muted" numberOfLines={1}>
+              {detail}
+            </Text>
+          )}
         </View>
-        <Button variant="link" label="Change" aria-label="Change lock" disabled={!changeable} onPress={onChange} style={styles.change} />
+        <Button
+          variant="link"
+          label="Change"
+          aria-label="Change lock"
+          disabled={!changeable}
+          onPress={onChange}
+          style={styles.change}
+        />
       </View>
       {showsRecent && <RecentAttempts lockId={lock.id} />}
     </Card>

@@ -28,7 +28,7 @@ const useStyles = makeStyles((colors) => ({
   secondary: { backgroundColor: colors.raised },
   danger: { backgroundColor: colors.danger },
   large: { minHeight: 72, borderRadius: radius.card },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 }));
 

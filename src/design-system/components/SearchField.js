@@ -18,9 +18,16 @@ function SearchField({ label, value, onChangeText }) {
       enterKeyHint="search"
       value={value}
       onChangeText={onChangeText}
-      trailing={value !== '' && (
-        <IconButton icon="close-circle" label="Clear search" tone="muted" onPress={() => onChangeText('')} />
-      )}
+      trailing={
+        value !== '' && (
+          <IconButton
+            icon="close-circle"
+            label="Clear search"
+            tone="muted"
+            onPress={() => onChangeText('')}
+          />
+        )
+      }
     />
   );
 }

@@ -14,7 +14,13 @@ const styles = StyleSheet.create({
 
 function SectionTitle({ title, inList = false }) {
   return (
-    <Text role="heading" aria-level={2} variant="label" tone="muted" style={inList ? styles.inList : styles.title}>
+    <Text
+      role="heading"
+      aria-level={2}
+      variant="label"
+      tone="muted"
+      style={inList ? styles.inList : styles.title}
+    >
       {title}
     </Text>
   );

@@ -11,7 +11,10 @@ import Touchable from './Touchable';
 
 const useStyles = makeStyles((colors) => ({
   row: {
-    ...row, gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md,
+    ...row,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
   },
   track: {
     width: 48,
@@ -23,7 +26,10 @@ const useStyles = makeStyles((colors) => ({
   },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.brass, borderColor: colors.brass },
   thumb: {
-    width: 22, height: 22, borderRadius: radius.round, backgroundColor: colors.outline,
+    width: 22,
+    height: 22,
+    borderRadius: radius.round,
+    backgroundColor: colors.outline,
   },
   thumbOn: { backgroundColor: colors.onBrass },
 }));
@@ -31,7 +37,12 @@ const useStyles = makeStyles((colors) => ({
 function SwitchRow({ label, value, onChange }) {
   const styles = useStyles();
   return (
-    <Touchable role="switch" aria-checked={value} onPress={() => onChange(!value)} style={styles.row}>
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
       <Text grow>{label}</Text>
       <View style={[styles.track, value && styles.trackOn]}>
         <View style={[styles.thumb, value && styles.thumbOn]} />

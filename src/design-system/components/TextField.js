@@ -69,6 +69,8 @@ function TextField({
           placeholderTextColor={colors.muted}
           {...props}
           multiline={multiline}
+          // Browsers know only this older spelling of submitBehavior.
+          blurOnSubmit={props.submitBehavior === 'submit' ? multiline : undefined}
           onFocus={() => setFocused(true)}
           onBlur={handleBlur}
           style={[styles.input, multiline && styles.multiline]}
@@ -88,6 +90,7 @@ TextField.propTypes = {
   error: PropTypes.string,
   multiline: PropTypes.bool,
   style: PropTypes.oneOfType([PropTypes.object, PropTypes.array]),
+  submitBehavior: PropTypes.string,
   onBlur: PropTypes.func,
 };
 

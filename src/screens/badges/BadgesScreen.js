@@ -20,10 +20,14 @@ function BadgesScreen() {
   const badges = useQuery((repository) => repository.badges.list(today), [today]);
   const unlocked = badges.filter((badge) => badge.unlockedAt).length;
   return (
-    <Screen header={<TabHeader title="Badges" subtitle={`${unlocked} of ${badges.length} unlocked`} />}>
+    <Screen
+      header={<TabHeader title="Badges" subtitle={`${unlocked} of ${badges.length} unlocked`} />}
+    >
       <ScrollBody>
         <View style={styles.grid}>
-          {badges.map((badge) => <BadgeTile key={badge.key} badge={badge} />)}
+          {badges.map((badge) => (
+            <BadgeTile key={badge.key} badge={badge} />
+          ))}
         </View>
       </ScrollBody>
     </Screen>

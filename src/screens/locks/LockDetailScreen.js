@@ -48,7 +48,12 @@ function LockDetailScreen() {
 
   return (
     <Screen
-      header={<BackHeader title={lock.name} action={<Button variant="link" label="Edit" onPress={handleEdit} />} />}
+      header={(
+        <BackHeader
+          title={lock.name}
+          action={<Button variant="link" label="Edit" onPress={handleEdit} />}
+        />
+      )}
       actions={<Button grow icon="stopwatch-outline" label="Time this lock" onPress={handleTime} />}
     >
       <ScrollBody>
@@ -60,7 +65,9 @@ function LockDetailScreen() {
         <ProgressCard lockId={lockId} />
         {lock.notes && (
           <Card>
-            <Text role="heading" aria-level={2} variant="subheading">Notes</Text>
+            <Text role="heading" aria-level={2} variant="subheading">
+              Notes
+            </Text>
             <Text selectable>{lock.notes}</Text>
           </Card>
         )}
@@ -73,7 +80,12 @@ function LockDetailScreen() {
               onPress={handleShowLog}
             />
           )}
-          <ActionRow icon="trash-outline" tone="danger" label="Delete lock" onPress={() => setIsDeleting(true)} />
+          <ActionRow
+            icon="trash-outline"
+            tone="danger"
+            label="Delete lock"
+            onPress={() => setIsDeleting(true)}
+          />
         </Card>
       </ScrollBody>
       {isDeleting && (

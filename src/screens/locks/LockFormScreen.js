@@ -9,8 +9,7 @@ import BackHeader from '../../components/frame/BackHeader';
 import Screen from '../../components/frame/Screen';
 import ScrollBody from '../../components/frame/ScrollBody';
 import LockFields from '../../components/locks/LockFields';
-import Dialog from '../../components/modals/Dialog';
-import { DISCARD_CHANGES } from '../../components/modals/questions';
+import LeaveDialog from '../../components/modals/LeaveDialog';
 import { useShowToast } from '../../context/ToastContext';
 import Button from '../../design-system/components/Button';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
@@ -31,10 +30,8 @@ function LockFormScreen() {
   const guard = useLeaveGuard(form.formState.isDirty);
 
   const saveThen = useSingleFlight((next) => form.handleSubmit(async (fields) => {
-    const saved = await write(({ locks }) => (
-      lock ? locks.edit(lock.id, fields) : locks.add(fields)
-    ));
-    if (saved) next(fields);
+    const save = ({ locks }) => (lock ? locks.edit(lock.id, fields) : locks.add(fields));
+    if (await write(save)) next(fields);
   })());
 
   const startAnother = ({ name }) => {
@@ -48,7 +45,14 @@ function LockFormScreen() {
       header={<BackHeader title={lock ? 'Edit lock' : 'New lock'} />}
       actions={(
         <>
-          {!lock && <Button grow variant="secondary" label="Save and add another" onPress={() => saveThen(startAnother)} />}
+          {!lock && (
+            <Button
+              grow
+              variant="secondary"
+              label="Save and add another"
+              onPress={() => saveThen(startAnother)}
+            />
+          )}
           <Button grow label="Save" onPress={() => saveThen(guard.leave)} />
         </>
       )}
@@ -56,9 +60,7 @@ function LockFormScreen() {
       <ScrollBody>
         <LockFields control={form.control} onNext={form.setFocus} />
       </ScrollBody>
-      {guard.isAsking && (
-        <Dialog question={DISCARD_CHANGES} onConfirm={guard.leave} onCancel={guard.stay} />
-      )}
+      <LeaveDialog guard={guard} />
     </Screen>
   );
 }

@@ -19,7 +19,10 @@ function LocksScreen() {
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
 
-  const handleOpen = useCallback((lockId) => navigation.navigate('LockDetail', { lockId }), [navigation]);
+  const handleOpen = useCallback(
+    (lockId) => navigation.navigate('LockDetail', { lockId }),
+    [navigation],
+  );
 
   const handleAdd = () => {
     // A search left in place could hide the new lock.
@@ -49,7 +52,11 @@ function LocksScreen() {
   return (
     <Screen
       header={(
-        <TabHeader title="Locks" subtitle={`${opened} of ${locks.length} opened`} action={addButton}>
+        <TabHeader
+          title="Locks"
+          subtitle={`${opened} of ${locks.length} opened`}
+          action={addButton}
+        >
           <SearchField label="Search locks" value={typed} onChangeText={setTyped} />
         </TabHeader>
       )}

@@ -43,7 +43,10 @@ function LogScreen() {
   return (
     <Screen
       header={(
-        <TabHeader title="Log" subtitle={`${lock || outcome ? 'Filtered from ' : ''}${countOf(total, 'session')}`}>
+        <TabHeader
+          title="Log"
+          subtitle={`${lock || outcome ? 'Filtered from ' : ''}${countOf(total, 'session')}`}
+        >
           <LogFilters lock={lock} outcome={outcome} onChange={navigation.setParams} />
         </TabHeader>
       )}

@@ -2,21 +2,48 @@
  * Roadmap: the rank, the progression and the nine belts.
  */
 
+import { useCallback } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import Screen from '../../components/frame/Screen';
 import ScrollBody from '../../components/frame/ScrollBody';
 import TabHeader from '../../components/frame/TabHeader';
-import BeltSummary from '../../components/roadmap/BeltSummary';
+import BeltRow from '../../components/roadmap/BeltRow';
+import Cutaway from '../../components/roadmap/Cutaway';
 import RankCard from '../../components/roadmap/RankCard';
+import Button from '../../design-system/components/Button';
 import Card from '../../design-system/components/Card';
 import useQuery from '../../hooks/useQuery';
 
 function RoadmapScreen() {
-  const { rank, percent, belts } = useQuery((repository) => repository.belts.ladder(), []);
+  const navigation = useNavigation();
+  const {
+    rank, target, percent, belts,
+  } = useQuery((repository) => repository.belts.ladder(), []);
+
+  const handleOpen = useCallback(
+    (beltId) => navigation.navigate('BeltDetail', { beltId }),
+    [navigation],
+  );
+
+  const handleBuild = () => navigation.navigate('Submission', { beltId: (target ?? rank).id, step: 'belt' });
+
   return (
     <Screen header={<TabHeader title="Roadmap" />}>
       <ScrollBody>
-        <RankCard rankName={rank?.name} percent={percent} />
-        <Card>{belts.map((belt) => <BeltSummary key={belt.id} belt={belt} />)}</Card>
+        <RankCard rankName={rank?.name} percent={percent}>
+          <Cutaway belts={belts} />
+          <Button
+            variant="secondary"
+            icon="document-text-outline"
+            label="Build submission"
+            onPress={handleBuild}
+          />
+        </RankCard>
+        <Card divided>
+          {belts.map((belt) => (
+            <BeltRow key={belt.id} belt={belt} onPress={handleOpen} />
+          ))}
+        </Card>
       </ScrollBody>
     </Screen>
   );

@@ -59,7 +59,12 @@ describe('Lock Detail', () => {
     await phone.launch();
 
     await tap('Log', 'Fail', 'Locks', 'Brass 4-pin');
-    expect(figures()).toEqual(['Best: 00:40', 'Average open: 00:50', 'Attempts: 3', 'Success rate: 67%']);
+    expect(figures()).toEqual([
+      'Best: 00:40',
+      'Average open: 00:50',
+      'Attempts: 3',
+      'Success rate: 67%',
+    ]);
     await tap('See 3 sessions');
     expect(logRows()).toHaveLength(3);
     await tap('00:40.00', 'Delete session', 'Delete', 'Locks', 'Brass 4-pin');
@@ -76,6 +81,8 @@ describe('Lock Detail', () => {
 
   test('says when an open is off the chart', async () => {
     await launchWithLock([50, 14400, 40], 'Locks', 'Brass 4-pin');
-    expect(visibleText()).toContain('The line is your best so far. Arrows mark 1 open too slow for the scale.');
+    expect(visibleText()).toContain(
+      'The line is your best so far. Arrows mark 1 open too slow for the scale.',
+    );
   });
 });

@@ -5,7 +5,15 @@ import {
   HOUR, MINUTE, SECOND, addLock, addOpens, addSession,
 } from '../../support/records';
 import {
-  field, hasControl, labels, logRows, settle, tap, toasts, type, visibleText,
+  field,
+  hasControl,
+  labels,
+  logRows,
+  settle,
+  tap,
+  toasts,
+  type,
+  visibleText,
 } from '../../support/user';
 
 test('editing the best to a Fail moves it on every screen', async () => {
@@ -65,7 +73,10 @@ test('filters combine, have their own empty state, and drop a deleted lock', asy
 });
 
 describe('days', () => {
-  const headings = () => screen.getAllByRole('heading').slice(1).map(({ props }) => props.children);
+  const headings = () => screen
+    .getAllByRole('heading')
+    .slice(1)
+    .map(({ props }) => props.children);
 
   test.each([
     ['UTC', ['Today', 'Yesterday', 'Thu 31 Dec 2026'], '03:00'],
@@ -105,7 +116,9 @@ test('paging over equal timestamps, with changes between pages, skips and repeat
   const phone = await createPhone();
   const lockId = await addLock(phone);
   for (let index = 0; index < 230; index += 1) {
-    await addSession(phone, lockId, index * SECOND, { startedAt: `2027-01-0${1 + (index % 2)}T10:00:00.000Z` });
+    await addSession(phone, lockId, index * SECOND, {
+      startedAt: `2027-01-0${1 + (index % 2)}T10:00:00.000Z`,
+    });
   }
   await phone.launch();
   await tap('Log');

@@ -3,24 +3,39 @@ import { AccessibilityInfo, Dimensions } from 'react-native';
 import { createPhone, launchWithLock } from '../../support/phone';
 import { MINUTE, SECOND, addLock } from '../../support/records';
 import {
-  control, digits, hasControl, labels, settle, tap, tapQuickly, toasts, type, visibleText,
+  control,
+  digits,
+  hasControl,
+  labels,
+  settle,
+  tap,
+  tapQuickly,
+  toasts,
+  type,
+  visibleText,
 } from '../../support/user';
 
 const DISPLAY = 'Tap anywhere here to stop';
 
 describe('Stop', () => {
   test.each([
-    ['Stop', 'pressIn'], [DISPLAY, 'pressIn'], ['Stop', 'press'], [DISPLAY, 'press'],
-  ])('"%s" acts on %s alone, and reads the clock rather than the last frame', async (name, event) => {
-    const phone = await launchWithLock([], 'Timer', 'Start');
-    phone.clock.advance(12349.9);
-    fireEvent(control(name), event);
-    await phone.wait(SECOND);
+    ['Stop', 'pressIn'],
+    [DISPLAY, 'pressIn'],
+    ['Stop', 'press'],
+    [DISPLAY, 'press'],
+  ])(
+    '"%s" acts on %s alone, and reads the clock rather than the last frame',
+    async (name, event) => {
+      const phone = await launchWithLock([], 'Timer', 'Start');
+      phone.clock.advance(12349.9);
+      fireEvent(control(name), event);
+      await phone.wait(SECOND);
 
-    expect(digits()).toBe('00:12.34');
-    await tap('Success', 'Save');
-    expect(phone.tables().Session).toMatchObject([{ durationMs: 12349 }]);
-  });
+      expect(digits()).toBe('00:12.34');
+      await tap('Success', 'Save');
+      expect(phone.tables().Session).toMatchObject([{ durationMs: 12349 }]);
+    },
+  );
 
   test('then Resume carries on, without the pause and from the same start', async () => {
     const phone = await launchWithLock([], 'Timer');
@@ -79,17 +94,20 @@ describe('Save', () => {
     expect(phone.tables().Session).toEqual([]);
   });
 
-  test.each(['Success', 'Fail'])('asks about a %s under a second, and Cancel keeps it', async (outcome) => {
-    const phone = await launchWithLock([], 'Timer');
-    await phone.record(999, outcome);
-    expect(visibleText()).toContain('Save anyway?');
-    await tap('Cancel');
-    expect(digits()).toBe('00:00.99');
+  test.each(['Success', 'Fail'])(
+    'asks about a %s under a second, and Cancel keeps it',
+    async (outcome) => {
+      const phone = await launchWithLock([], 'Timer');
+      await phone.record(999, outcome);
+      expect(visibleText()).toContain('Save anyway?');
+      await tap('Cancel');
+      expect(digits()).toBe('00:00.99');
 
-    await tap('Save', 'Save');
-    await phone.record(1000, outcome);
-    expect(phone.tables().Session).toHaveLength(2);
-  });
+      await tap('Save', 'Save');
+      await phone.record(1000, outcome);
+      expect(phone.tables().Session).toHaveLength(2);
+    },
+  );
 
   test.each([
     [59999, '00:59.99', ['Badge unlocked: First Pick', 'Badge unlocked: Sub-60']],
@@ -124,12 +142,16 @@ describe('the new-best banner', () => {
     const phone = await launchWithLock(earlier, 'Timer');
     await phone.record(42 * SECOND);
     expect(visibleText()).toEqual(expect.arrayContaining(['New personal best', margin]));
-    expect(AccessibilityInfo.announceForAccessibilityWithOptions)
-      .toHaveBeenCalledWith(`New personal best, 00:42.00. ${margin}`, { queue: true });
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      `New personal best, 00:42.00. ${margin}`,
+      { queue: true },
+    );
   });
 
   test.each([
-    ['a tie', 42, 'Success'], ['a slower success', 43, 'Success'], ['a faster fail', 5, 'Fail'],
+    ['a tie', 42, 'Success'],
+    ['a slower success', 43, 'Success'],
+    ['a faster fail', 5, 'Fail'],
   ])('does not show for %s', async (_, seconds, outcome) => {
     const phone = await launchWithLock([42], 'Timer');
     await phone.record(seconds * SECOND, outcome);
@@ -231,7 +253,15 @@ describe('with two locks', () => {
   });
 
   test('deleting the other lock leaves the attempt alone', async () => {
-    await tap('Locks', 'Titalium', 'Time this lock', 'Start', 'Locks', 'Brass 4-pin', 'Delete lock');
+    await tap(
+      'Locks',
+      'Titalium',
+      'Time this lock',
+      'Start',
+      'Locks',
+      'Brass 4-pin',
+      'Delete lock',
+    );
     expect(screen.queryByText(/The attempt on the Timer/)).toBeNull();
     await tap('Delete');
     expect(hasControl('Timer, running')).toBe(true);
