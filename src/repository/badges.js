@@ -29,14 +29,16 @@ export function seedBadges(db) {
   BADGES.forEach(({ key }) => db.insert('Badge', { key }));
 }
 
+export function setUnlockedAt(db, key, timestamp) {
+  db.run('UPDATE Badge SET unlockedAt = ? WHERE key = ?', [timestamp, key]);
+}
+
 /** Unlocks every locked badge whose condition now holds, and returns their titles. */
 export function evaluateBadges(db) {
   const history = historyOf(db);
   const unlockedAt = unlockTimes(db);
   const earned = BADGES.filter((badge) => !unlockedAt[badge.key] && badge.isMet(history));
-  earned.forEach(({ key }) => {
-    db.run('UPDATE Badge SET unlockedAt = ? WHERE key = ?', [db.now(), key]);
-  });
+  earned.forEach(({ key }) => setUnlockedAt(db, key, db.now()));
   return earned.map((badge) => badge.title);
 }
 

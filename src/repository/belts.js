@@ -37,6 +37,13 @@ function clear(db, beltId) {
   db.update('Belt', beltId, { earnedAt: null });
 }
 
+/** The belts themselves stay, so that locks keep their tags. */
+function reset(db) {
+  db.run('DELETE FROM Requirement');
+  db.run('DELETE FROM SubmissionDraft');
+  db.run('UPDATE Belt SET earnedAt = NULL');
+}
+
 export const reads = { list, ladder };
 
-export const writes = { earn, clear };
+export const writes = { earn, clear, reset };

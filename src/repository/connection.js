@@ -4,8 +4,14 @@
 
 import { toTimestamp } from '../utils/dates';
 
-/** SQLite forgets these on closing. Android 12 and older give it no folder for temporary files. */
-export const CONNECTION_PRAGMAS = ['PRAGMA foreign_keys = ON', 'PRAGMA temp_store = MEMORY'];
+/** SQLite forgets these on closing. */
+export const CONNECTION_PRAGMAS = [
+  'PRAGMA foreign_keys = ON',
+  // Android 12 and older offer no folder for the temporary files of a large transaction.
+  'PRAGMA temp_store = MEMORY',
+  // Otherwise erased rows would stay readable in the file.
+  'PRAGMA secure_delete = ON',
+];
 
 export function connect(database, clock) {
   const run = (sql, params = []) => database.execute(sql, params);

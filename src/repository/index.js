@@ -13,11 +13,13 @@ import * as badges from './badges';
 import * as belts from './belts';
 import { connect } from './connection';
 import * as drafts from './drafts';
+import * as everything from './everything';
 import * as locks from './locks';
 import * as log from './log';
 import { migrate } from './migrations';
 import * as requirements from './requirements';
 import * as sessions from './sessions';
+import * as settings from './settings';
 
 export function createRepository(database, clock) {
   const db = connect(database, clock);
@@ -48,10 +50,12 @@ export function createRepository(database, clock) {
     badges: bind(badges),
     belts: bind(belts),
     drafts: bind(drafts),
+    everything: bind(everything),
     locks: bind(locks),
     log: bind(log),
     requirements: bind(requirements),
     sessions: bind(sessions),
+    settings: bind(settings),
 
     revision: () => revision,
     subscribe,

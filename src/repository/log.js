@@ -19,6 +19,8 @@ function whereClause({
   };
 }
 
+export const toSession = (row) => ({ ...row, isBest: Boolean(row.isBest) });
+
 const NO_LIMIT = -1;
 
 function list(db, { limit = NO_LIMIT, ...filter } = {}) {
@@ -27,7 +29,7 @@ function list(db, { limit = NO_LIMIT, ...filter } = {}) {
     SELECT *, (SELECT name FROM Lock WHERE Lock.id = lockId) AS lockName
     FROM Session ${where}
     ORDER BY startedAt DESC, id DESC LIMIT ?`, [...params, limit]);
-  return rows.map((row) => ({ ...row, isBest: Boolean(row.isBest) }));
+  return rows.map(toSession);
 }
 
 function count(db, filter = {}) {

@@ -1,3 +1,4 @@
+import { SCHEMA_VERSION } from '../rules/backup/file';
 import Refusal from '../rules/Refusal';
 import { seedBadges } from './badges';
 import { seedBelts } from './belts';
@@ -5,8 +6,6 @@ import schemaV1 from './schemaV1';
 
 /** Entry n takes a database from version n to n + 1. A released entry never changes. */
 const MIGRATIONS = [schemaV1];
-
-export const SCHEMA_VERSION = MIGRATIONS.length;
 
 function storedVersion(db) {
   const isEmpty = db.value('SELECT count(*) FROM sqlite_schema') === 0;
