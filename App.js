@@ -2,6 +2,7 @@
  * Last Pin. Whatever touches the device arrives in `services`, from an entry point.
  */
 
+import { useEffect } from 'react';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import PropTypes from 'prop-types';
 import CrashBoundary from './src/components/frame/CrashBoundary';
@@ -13,6 +14,11 @@ import { ThemeProvider } from './src/design-system/ThemeContext';
 import RootNavigator from './src/navigation/RootNavigator';
 
 function App({ services, windowMetrics = initialWindowMetrics }) {
+  useEffect(() => {
+    // Only tidying: the next export, and the system itself, clear the same cache.
+    services.files.clearExports().catch(() => {});
+  }, [services]);
+
   return (
     <SafeAreaProvider initialMetrics={windowMetrics}>
       <ThemeProvider>
@@ -36,6 +42,7 @@ App.propTypes = {
     openRepository: PropTypes.func.isRequired,
     clipboard: PropTypes.shape({}).isRequired,
     clock: PropTypes.shape({}).isRequired,
+    files: PropTypes.shape({ clearExports: PropTypes.func.isRequired }).isRequired,
     screenAwake: PropTypes.shape({}).isRequired,
   }).isRequired,
   windowMetrics: PropTypes.shape({}),

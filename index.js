@@ -9,11 +9,13 @@ import { createRepository } from './src/repository';
 import * as clipboard from './src/services/clipboard';
 import * as clock from './src/services/clock';
 import { openDatabase } from './src/services/database';
+import * as files from './src/services/files';
 import * as screenAwake from './src/services/screenAwake';
 
 const services = {
   clipboard,
   clock,
+  files,
   screenAwake,
   openRepository: async () => createRepository(await openDatabase(), clock),
 };

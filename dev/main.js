@@ -8,6 +8,7 @@ import { name } from '../app.json';
 import { createRepository } from '../src/repository';
 import * as clock from '../src/services/clock';
 import * as clipboard from './services/clipboard';
+import * as files from './services/files';
 import * as screenAwake from './services/screenAwake';
 import { openStoredDatabase } from './services/storedDatabase';
 
@@ -25,7 +26,7 @@ async function openRepository() {
 }
 
 const services = {
-  clipboard, clock, screenAwake, openRepository,
+  clipboard, clock, files, screenAwake, openRepository,
 };
 
 // A phone has every font from the start. A browser would fetch each when it is first needed.

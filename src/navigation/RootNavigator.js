@@ -10,6 +10,7 @@ import { themes } from '../design-system/themes';
 import LockDetailScreen from '../screens/locks/LockDetailScreen';
 import LockFormScreen from '../screens/locks/LockFormScreen';
 import BeltDetailScreen from '../screens/roadmap/BeltDetailScreen';
+import SettingsScreen from '../screens/settings/SettingsScreen';
 import SubmissionScreen from '../screens/submission/SubmissionScreen';
 import { mapValues } from '../utils/objects';
 import { screenLayout, screenOptions } from './screenDefaults';
@@ -33,6 +34,7 @@ function RootNavigator() {
         <Stack.Screen name="LockForm" component={LockFormScreen} />
         <Stack.Screen name="BeltDetail" component={BeltDetailScreen} />
         <Stack.Screen name="Submission" component={SubmissionScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

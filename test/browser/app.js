@@ -30,6 +30,16 @@ export function drive(page) {
       await app.tap('Save');
     },
 
+    async exportFile() {
+      const [download] = await Promise.all([page.waitForEvent('download'), app.tap(/^Export all/)]);
+      return download;
+    },
+
+    async chooseFile(file) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(/^Import/)]);
+      await chooser.setFiles(file);
+    },
+
     /** Starts, and waits until the attempt is too long for "Save anyway?". */
     async run() {
       await app.tap('Timer', 'Start');

@@ -1,3 +1,4 @@
+import { readFixture } from '../support/fixtures';
 import { createPhone } from '../support/phone';
 import {
   SECOND, addItem, addLock, addOpens, earnBelts,
@@ -7,6 +8,7 @@ import {
 } from '../support/user';
 
 const timeAPick = (phone) => phone.time(5 * SECOND);
+const offerAFile = (phone) => phone.files.offer(readFixture('v1/export.json').toString());
 const typing = (label, text) => () => type(label, text);
 
 // A write is the steps that lead to it from launch. The last step is the one that writes.
@@ -35,6 +37,9 @@ const WRITES = {
   'clearing a belt': ['White', 'Clear belt', 'Clear'],
   'attaching a proof': ['Build submission', 'Next', /^Session for Pick it/, '00:50.00'],
   'saving a draft': ['Build submission', 'Next', typing('Intro (optional)', 'Hi'), 'Preview'],
+  'resetting the ladder': ['Settings', 'Reset belt ladder', 'Reset'],
+  'erasing everything': ['Settings', 'Erase all data', 'Erase'],
+  'importing a file': ['Settings', offerAFile, 'Import from JSON', 'Replace'],
 };
 
 async function launchWithHistory() {

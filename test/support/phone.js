@@ -4,8 +4,10 @@
 
 import { act, render, screen } from '@testing-library/react-native';
 import App from '../../App';
+import { addSampleData } from '../../dev/sample/addSampleData';
 import { takeOverAppState } from '../fakes/appState';
 import { createFakeClipboard } from '../fakes/clipboard';
+import { createFakeFiles } from '../fakes/files';
 import { createMemoryRepository } from '../fakes/repository';
 import { createFakeScreenAwake } from '../fakes/screenAwake';
 import { addLock, addOpens } from './records';
@@ -26,6 +28,7 @@ export async function createPhone() {
   const services = {
     clipboard: createFakeClipboard(),
     clock: store.clock,
+    files: createFakeFiles(),
     screenAwake: createFakeScreenAwake(),
     openRepository: async () => store.repository,
   };
@@ -64,6 +67,14 @@ export async function createPhone() {
       await tap(outcome, 'Save');
     },
   };
+  return phone;
+}
+
+export async function launchWithSample(...steps) {
+  const phone = await createPhone();
+  await addSampleData(phone.database, phone.clock.now().wall);
+  await phone.launch();
+  await tap(...steps);
   return phone;
 }
 

@@ -1,6 +1,6 @@
 /**
  * The frame of every screen: safe areas, a header, room for the keyboard, and a bar of actions
- * that stays above it.
+ * that stays above it. A `busyStep` puts all of it out of reach.
  */
 
 import { useContext } from 'react';
@@ -11,10 +11,11 @@ import PropTypes from 'prop-types';
 import ButtonRow from '../../design-system/components/ButtonRow';
 import { spacing } from '../../design-system/spacing';
 import { makeStyles } from '../../design-system/ThemeContext';
+import BusyCover from './BusyCover';
 
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  body: { flex: 1 },
+  fill: { flex: 1 },
   actions: {
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
@@ -24,22 +25,37 @@ const useStyles = makeStyles((colors) => ({
   },
 }));
 
-function Screen({ header, actions, children }) {
+function Screen({
+  header, actions, busyStep, children,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const hasBarBelow = useContext(BottomTabBarHeightContext) !== undefined || Boolean(actions);
-  const edges = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+  const bottomInset = useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  const isBusy = Boolean(busyStep);
+  const edges = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: actions ? 0 : bottomInset,
+  };
+
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, edges]}>
-      {header}
-      <View style={[styles.body, !hasBarBelow && { paddingBottom: insets.bottom }]}>
-        {children}
+    // The keyboard covers the home bar, so the room kept for that bar counts toward it.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
+      <View aria-hidden={isBusy} inert={isBusy} style={[styles.fill, edges]}>
+        {header}
+        <View style={styles.fill}>{children}</View>
+        {actions && (
+          <View style={[styles.actions, { paddingBottom: bottomInset + spacing.md }]}>
+            <ButtonRow>{actions}</ButtonRow>
+          </View>
+        )}
       </View>
-      {actions && (
-        <View style={[styles.actions, { paddingBottom: insets.bottom + spacing.md }]}>
-          <ButtonRow>{actions}</ButtonRow>
-        </View>
-      )}
+      {isBusy && <BusyCover step={busyStep} />}
     </KeyboardAvoidingView>
   );
 }
@@ -47,6 +63,7 @@ function Screen({ header, actions, children }) {
 Screen.propTypes = {
   header: PropTypes.node,
   actions: PropTypes.node,
+  busyStep: PropTypes.string,
   children: PropTypes.node,
 };
 

@@ -12,6 +12,7 @@ import Cutaway from '../../components/roadmap/Cutaway';
 import RankCard from '../../components/roadmap/RankCard';
 import Button from '../../design-system/components/Button';
 import Card from '../../design-system/components/Card';
+import IconButton from '../../design-system/components/IconButton';
 import useQuery from '../../hooks/useQuery';
 
 function RoadmapScreen() {
@@ -27,8 +28,16 @@ function RoadmapScreen() {
 
   const handleBuild = () => navigation.navigate('Submission', { beltId: (target ?? rank).id, step: 'belt' });
 
+  const settingsButton = (
+    <IconButton
+      icon="settings-outline"
+      label="Settings"
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
+
   return (
-    <Screen header={<TabHeader title="Roadmap" />}>
+    <Screen header={<TabHeader title="Roadmap" action={settingsButton} />}>
       <ScrollBody>
         <RankCard rankName={rank?.name} percent={percent}>
           <Cutaway belts={belts} />
