@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="light dark" />
     <title>Last Pin</title>
-    <link rel="icon" href="../assets/icon.svg" />
+    <link rel="icon" href="./icon.svg" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>
