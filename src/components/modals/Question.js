@@ -40,7 +40,7 @@ function Question({ question, onConfirm, onCancel }) {
   return (
     <SafeAreaView style={styles.stage}>
       <Card style={styles.card}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.words}>
+        <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.words}>
           <Text role="heading" aria-level={2} variant="heading">
             {question.title}
           </Text>
