@@ -3,8 +3,15 @@ import { createSqlJsDatabase } from '../../dev/services/sqlJsDatabase';
 import { createRepository } from '../../src/repository';
 import { createFakeClock } from './clock';
 
+let connectTo = (sqlite) => sqlite;
+
+/** Puts a database service between the repository and its in-memory SQLite. */
+export function routeDatabasesThrough(service) {
+  connectTo = service;
+}
+
 export async function openMemoryDatabase(bytes) {
-  return createSqlJsDatabase(await initSqlJs(), bytes);
+  return connectTo(createSqlJsDatabase(await initSqlJs(), bytes));
 }
 
 /** The real repository over in-memory SQLite, with a switch that fails the next write. */

@@ -52,7 +52,8 @@ test('after every step, derived data agrees with a recomputation and no badge is
           unlockedAt[key] ??= isDeserved ? new Date(store.clock.now().wall).toISOString() : null;
           if (isDeserved) everUnlocked.add(key);
         });
-        expect(Object.fromEntries(tables.Badge.map(Object.values))).toEqual(unlockedAt);
+        const stored = tables.Badge.map((badge) => [badge.key, badge.unlockedAt]);
+        expect(Object.fromEntries(stored)).toEqual(unlockedAt);
       }
     }),
     { numRuns: 40 },

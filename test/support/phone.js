@@ -10,17 +10,9 @@ import { createFakeClipboard } from '../fakes/clipboard';
 import { createFakeFiles } from '../fakes/files';
 import { createMemoryRepository } from '../fakes/repository';
 import { createFakeScreenAwake } from '../fakes/screenAwake';
+import { WINDOW_METRICS } from '../fakes/windowMetrics';
 import { addLock, addOpens } from './records';
 import { settle, tap } from './user';
-
-const WINDOW_METRICS = {
-  frame: {
-    x: 0, y: 0, width: 390, height: 844,
-  },
-  insets: {
-    top: 47, right: 0, bottom: 34, left: 0,
-  },
-};
 
 export async function createPhone() {
   const store = await createMemoryRepository();
