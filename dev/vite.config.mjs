@@ -32,6 +32,7 @@ export default defineConfig(({ mode }) => ({
     outDir: fromHere('../build/browser'),
     emptyOutDir: true,
     chunkSizeWarningLimit: 2000,
-    rolldownOptions: { moduleTypes },
+    // Libraries say "use client" for server rendering, of which there is none here.
+    rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
   },
 }));
