@@ -10,6 +10,10 @@
 html, body, #root { height: 100%; margin: 0; }
 #root { display: flex; overflow: hidden; }
 * { scrollbar-width: none; text-rendering: geometricPrecision; }
+
+/* A phone detaches the tabs that are out of sight. A browser would go on drawing and focusing them. */
+[style*='z-index: -1'] { content-visibility: hidden; }
+
 aside { display: none; }
 
 /* On a wide window the body is the phone. Its transform keeps modals, which are fixed, inside. */

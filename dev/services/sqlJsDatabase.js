@@ -43,8 +43,8 @@ export function createSqlJsDatabase(SQL, bytes) {
     /** The database file. To make it, sql.js closes the connection and opens another. */
     toBytes() {
       const file = sqlite.export();
-      prepared.clear();
       CONNECTION_PRAGMAS.forEach((pragma) => sqlite.run(pragma));
+      [...prepared.keys()].filter((sql) => !sql.startsWith('CREATE')).forEach(prepare);
       return file;
     },
   };

@@ -56,9 +56,10 @@ export default function createStopwatch({ repository, clock }) {
       if (attempt.state !== 'idle') publishAndStore(rules.noteAppStateChange(attempt, now), now);
     },
 
-    /** Lets go of an attempt whose stored row went with its lock. */
-    noteCommit({ removedLockId, replacedAll }) {
-      if (replacedAll || removedLockId === attempt.lockId) publish(rules.idleAttempt());
+    /** Lets go of the attempt when a commit has saved it, or has taken its lock away. */
+    noteCommit({ recorded, removedLockId, replacedAll }) {
+      if (recorded) publish({ ...rules.idleAttempt(attempt.lockId), justSaved: recorded });
+      else if (replacedAll || removedLockId === attempt.lockId) publish(rules.idleAttempt());
     },
 
     async reset() {
@@ -67,12 +68,6 @@ export default function createStopwatch({ repository, clock }) {
       return {};
     },
 
-    async save() {
-      const saved = await repository.sessions.record({
-        ...attempt, durationMs: attempt.accumulatedMs,
-      });
-      publish(rules.idleAttempt(attempt.lockId));
-      return saved;
-    },
+    save: () => repository.sessions.record({ ...attempt, durationMs: attempt.accumulatedMs }),
   };
 }

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useStopwatch } from '../context/StopwatchContext';
 import { SHORT_ATTEMPT_MS } from '../rules/stopwatch';
-import useSingleFlight from './useSingleFlight';
 import useWrite from './useWrite';
 
 const SAVE_ANYWAY = {
@@ -17,33 +16,27 @@ const DISCARD_ATTEMPT = {
   confirmLabel: 'Discard',
 };
 
-/**
- * The two ways that an attempt ends, Save and Reset. `asked` is the question that one of them is
- * waiting on, and `lastSaved` is what the repository said about the session just saved.
- */
+/** The two ways that an attempt ends. `asked` is the question that one of them is waiting on. */
 export default function useAttemptEnding() {
   const stopwatch = useStopwatch();
   const write = useWrite();
   const [asked, setAsked] = useState(null);
-  const [lastSaved, setLastSaved] = useState(null);
 
-  const end = useSingleFlight(async (action) => {
-    const change = await write(action);
-    if (!change) return;
-    setAsked(null);
-    setLastSaved(change);
-  });
-
-  const endOrAsk = (action, question) => {
-    if (question) setAsked({ question, onConfirm: () => end(action) });
-    else end(action);
-  };
-
+  // The second half of a double tap finds nothing left to end.
+  const isOver = () => stopwatch.getAttempt().state === 'idle';
   const isShort = () => stopwatch.read() < SHORT_ATTEMPT_MS;
+
+  async function end(action) {
+    if (!isOver() && await write(action)) setAsked(null);
+  }
+
+  function endOrAsk(action, question) {
+    if (question && !isOver()) setAsked({ question, onConfirm: () => end(action) });
+    else end(action);
+  }
 
   return {
     asked,
-    lastSaved,
     save: () => endOrAsk(stopwatch.save, isShort() && SAVE_ANYWAY),
     reset: () => endOrAsk(stopwatch.reset, !isShort() && DISCARD_ATTEMPT),
     cancel: () => setAsked(null),

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useServices } from '../context/ServicesContext';
-import useRevision from './useRevision';
+import useQuery from './useQuery';
 
 const PAGE_SIZE = 50;
 
@@ -26,7 +26,7 @@ function readAgain(log, filter, { sessions, hasMore }) {
  */
 export default function useSessionPages(filter) {
   const { log } = useServices().repository;
-  const revision = useRevision();
+  const revision = useQuery((repository) => repository.revision(), []);
   const [pages, setPages] = useState(() => ({ revision, ...withNextPage(log, filter, []) }));
 
   if (pages.revision !== revision) setPages({ revision, ...readAgain(log, filter, pages) });

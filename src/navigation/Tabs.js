@@ -2,6 +2,7 @@
  * The five tabs.
  */
 
+import { useEffect, useState } from 'react';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import BadgesScreen from '../screens/badges/BadgesScreen';
 import LocksScreen from '../screens/locks/LocksScreen';
@@ -13,24 +14,40 @@ import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
 
-function renderTabBar({ state, navigation }) {
+const TABS = Object.entries({
+  Roadmap: RoadmapScreen,
+  Timer: TimerScreen,
+  Log: LogScreen,
+  Locks: LocksScreen,
+  Badges: BadgesScreen,
+});
+
+const MOUNT_EVERY_MS = 300;
+
+function renderTabBar({ state: { routeNames, index }, navigation }) {
   return (
-    <TabBar
-      names={state.routeNames}
-      activeName={state.routeNames[state.index]}
-      onSelect={(name) => navigation.navigate(name, undefined, { merge: true })}
-    />
+    <TabBar names={routeNames} activeName={routeNames[index]} navigate={navigation.navigate} />
   );
 }
 
 function Tabs() {
+  // Mounting the other tabs one by one after launch keeps that work out of their first taps.
+  const [mounted, setMounted] = useState(1);
+  useEffect(() => {
+    const timer = setTimeout(() => setMounted(Math.min(mounted + 1, TABS.length)), MOUNT_EVERY_MS);
+    return () => clearTimeout(timer);
+  }, [mounted]);
+
   return (
     <Tab.Navigator screenOptions={screenOptions} screenLayout={screenLayout} tabBar={renderTabBar}>
-      <Tab.Screen name="Roadmap" component={RoadmapScreen} />
-      <Tab.Screen name="Timer" component={TimerScreen} />
-      <Tab.Screen name="Log" component={LogScreen} />
-      <Tab.Screen name="Locks" component={LocksScreen} />
-      <Tab.Screen name="Badges" component={BadgesScreen} />
+      {TABS.map(([name, screen], index) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={screen}
+          options={{ lazy: index >= mounted }}
+        />
+      ))}
     </Tab.Navigator>
   );
 }

@@ -11,7 +11,11 @@ export const CONNECTION_PRAGMAS = [
   'PRAGMA temp_store = MEMORY',
   // Otherwise erased rows would stay readable in the file.
   'PRAGMA secure_delete = ON',
+  // 16 MB. The default 2 MB holds less than one index of a long history.
+  'PRAGMA cache_size = -16000',
 ];
+
+const ROWS_PER_INSERT = 200;
 
 export function connect(database, clock) {
   const run = (sql, params = []) => database.execute(sql, params);
@@ -22,10 +26,17 @@ export function connect(database, clock) {
 
   const quoted = (row) => Object.keys(row).map((column) => `"${column}"`);
 
-  function insert(table, row) {
-    const columns = quoted(row);
-    run(`INSERT INTO ${table} (${columns}) VALUES (${columns.map(() => '?')})`, Object.values(row));
+  /** Every row must have the same fields, in the same order. */
+  function insertAll(table, rows) {
+    for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+      const batch = rows.slice(start, start + ROWS_PER_INSERT);
+      const columns = quoted(batch[0]);
+      const placeholders = Array(batch.length).fill(`(${columns.map(() => '?')})`);
+      run(`INSERT INTO ${table} (${columns}) VALUES ${placeholders}`, batch.flatMap(Object.values));
+    }
   }
+
+  const insert = (table, row) => insertAll(table, [row]);
 
   function update(table, id, changes) {
     const assignments = quoted(changes).map((column) => `${column} = ?`);
@@ -58,6 +69,13 @@ export function connect(database, clock) {
   CONNECTION_PRAGMAS.forEach((pragma) => run(pragma));
 
   return {
-    run, first, value, insert, update, transaction, now: () => toTimestamp(clock.now().wall),
+    run,
+    first,
+    value,
+    insert,
+    insertAll,
+    update,
+    transaction,
+    now: () => toTimestamp(clock.now().wall),
   };
 }

@@ -49,11 +49,11 @@ function erase(db) {
 /** Takes a checked backup. Bests, opened locks and proofs are worked out anew. */
 function replace(db, backup) {
   startOver(db, backup.lastExportAt);
-  backup.belts.forEach((belt) => db.insert('Belt', belt));
-  backup.locks.forEach(({ opened, ...lock }) => db.insert('Lock', lock));
-  backup.sessions.forEach(({ isBest, ...session }) => db.insert('Session', session));
-  backup.requirements.forEach((item) => db.insert('Requirement', item));
-  backup.submissionDrafts.forEach((draft) => db.insert('SubmissionDraft', draft));
+  db.insertAll('Belt', backup.belts);
+  db.insertAll('Lock', backup.locks.map(({ opened, ...lock }) => lock));
+  db.insertAll('Session', backup.sessions.map(({ isBest, ...session }) => session));
+  db.insertAll('Requirement', backup.requirements);
+  db.insertAll('SubmissionDraft', backup.submissionDrafts);
   backup.badges.forEach(({ key, unlockedAt }) => setUnlockedAt(db, key, unlockedAt));
 
   backup.locks.forEach((lock) => recomputeBest(db, lock.id));

@@ -20,12 +20,9 @@ function record(db, { startedAt, ...fields }) {
   recomputeBest(db, session.lockId);
   clearAttempt(db, session.lockId);
 
-  return {
-    id: session.id,
-    isNewBest: session.outcome === 'success' && session.durationMs < (previousBestMs ?? Infinity),
-    previousBestMs,
-    unlocked: evaluateBadges(db),
-  };
+  const { id, outcome, durationMs } = session;
+  const isNewBest = outcome === 'success' && durationMs < (previousBestMs ?? Infinity);
+  return { recorded: { id, isNewBest, previousBestMs }, unlocked: evaluateBadges(db) };
 }
 
 function edit(db, id, fields) {

@@ -36,5 +36,5 @@ test('with the keyboard up, every list and form takes the first tap', async () =
   await launchWithLock([42], 'Timer', 'Log', 'Locks', 'Add lock');
   const settings = screen.UNSAFE_getAllByType(ScrollView)
     .map(({ props }) => props.keyboardShouldPersistTaps);
-  expect(settings).toEqual(Array(5).fill('handled'));
+  expect(settings).toEqual(Array(6).fill('handled'));
 });

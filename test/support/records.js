@@ -14,12 +14,13 @@ export async function addLock({ repository }, fields = {}) {
 }
 
 /** A success that starts now, unless `fields` say otherwise. A minute then passes. */
-export function addSession({ repository, clock }, lockId, durationMs, fields = {}) {
+export async function addSession({ repository, clock }, lockId, durationMs, fields = {}) {
   const startedAt = toTimestamp(clock.now().wall);
   clock.advance(MINUTE);
-  return repository.sessions.record({
+  const { recorded } = await repository.sessions.record({
     lockId, durationMs, startedAt, outcome: 'success', ...fields,
   });
+  return recorded;
 }
 
 export async function addOpens(store, lockId, seconds) {

@@ -6,6 +6,8 @@ import { FlatList, StyleSheet } from 'react-native';
 import PropTypes from 'prop-types';
 import { column, spacing } from '../../design-system/spacing';
 
+const FRAME_MS = 16;
+
 const styles = StyleSheet.create({
   content: { ...column, flexGrow: 1, paddingBottom: spacing.lg },
   inset: { paddingHorizontal: spacing.lg },
@@ -20,7 +22,10 @@ function ListBody({
       renderItem={renderItem}
       ListEmptyComponent={empty}
       initialNumToRender={firstRows}
-      maxToRenderPerBatch={4}
+      // A few rows on every frame, rather than many in one long frame.
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={FRAME_MS}
+      scrollEventThrottle={FRAME_MS}
       windowSize={5}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}

@@ -2,7 +2,7 @@
  * The Log's two filters: a lock and an outcome.
  */
 
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import PropTypes from 'prop-types';
 import Chip from '../../design-system/components/Chip';
@@ -65,4 +65,4 @@ LogFilters.propTypes = {
   onChange: PropTypes.func.isRequired,
 };
 
-export default LogFilters;
+export default memo(LogFilters);

@@ -3,7 +3,6 @@
  */
 
 import { memo } from 'react';
-import { isSameDay } from 'date-fns/isSameDay';
 import PropTypes from 'prop-types';
 import EmptyState from '../../design-system/components/EmptyState';
 import useSessionPages from '../../hooks/useSessionPages';
@@ -11,10 +10,6 @@ import useToday from '../../hooks/useToday';
 import ListBody from '../frame/ListBody';
 import { outcomeType } from '../shapes';
 import SessionRow from './SessionRow';
-
-function sharesDay(session, neighbour) {
-  return Boolean(neighbour) && isSameDay(session.startedAt, neighbour.startedAt);
-}
 
 function SessionList({
   lockId, outcome, onOpen, onClearFilters,
@@ -26,8 +21,8 @@ function SessionList({
     <SessionRow
       session={item}
       today={today}
-      opensDay={!sharesDay(item, sessions[index - 1])}
-      closesDay={!sharesDay(item, sessions[index + 1])}
+      timeAbove={sessions[index - 1]?.startedAt}
+      timeBelow={sessions[index + 1]?.startedAt}
       onPress={onOpen}
     />
   );

@@ -5,6 +5,7 @@
 import { memo } from 'react';
 import isEqual from 'react-fast-compare';
 import { View } from 'react-native';
+import { isSameDay } from 'date-fns/isSameDay';
 import PropTypes from 'prop-types';
 import Icon from '../../design-system/components/Icon';
 import SectionTitle from '../../design-system/components/SectionTitle';
@@ -39,9 +40,11 @@ const useStyles = makeStyles((colors) => ({
 }));
 
 function SessionRow({
-  session, today, opensDay, closesDay, onPress,
+  session, today, timeAbove, timeBelow, onPress,
 }) {
   const styles = useStyles();
+  const [opensDay, closesDay] = [timeAbove, timeBelow]
+    .map((time) => !time || !isSameDay(time, session.startedAt));
   const outcome = OUTCOMES[session.outcome];
   const duration = formatPrecise(session.durationMs);
   const detail = joinParts([formatTimeOfDay(session.startedAt), session.note]);
@@ -83,8 +86,8 @@ function SessionRow({
 SessionRow.propTypes = {
   session: sessionShape.isRequired,
   today: PropTypes.number.isRequired,
-  opensDay: PropTypes.bool.isRequired,
-  closesDay: PropTypes.bool.isRequired,
+  timeAbove: PropTypes.string,
+  timeBelow: PropTypes.string,
   onPress: PropTypes.func.isRequired,
 };
 

@@ -2,6 +2,7 @@
  * The lock being timed, with its last attempts. Without a lock, it asks for one.
  */
 
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import PropTypes from 'prop-types';
 import ActionRow from '../../design-system/components/ActionRow';
@@ -74,4 +75,4 @@ TimedLockCard.propTypes = {
   onChange: PropTypes.func.isRequired,
 };
 
-export default TimedLockCard;
+export default memo(TimedLockCard);

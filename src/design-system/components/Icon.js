@@ -2,6 +2,7 @@
  * A decorative icon. Whatever holds it supplies the words.
  */
 
+import { memo } from 'react';
 import Ionicons from '@react-native-vector-icons/ionicons/static';
 import PropTypes from 'prop-types';
 import { useTheme } from '../ThemeContext';
@@ -17,4 +18,4 @@ Icon.propTypes = {
   tone: PropTypes.string,
 };
 
-export default Icon;
+export default memo(Icon);

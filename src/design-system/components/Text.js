@@ -2,6 +2,7 @@
  * Text in one of the type scale's variants and one of the palette's colours.
  */
 
+import { memo } from 'react';
 import { Text as CoreText } from 'react-native';
 import PropTypes from 'prop-types';
 import { mapValues } from '../../utils/objects';
@@ -45,4 +46,4 @@ Text.propTypes = {
   style: PropTypes.oneOfType([PropTypes.object, PropTypes.array]),
 };
 
-export default Text;
+export default memo(Text);

@@ -2,7 +2,7 @@
  * Lock Detail: one lock's stats, progress and notes.
  */
 
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import BackHeader from '../../components/frame/BackHeader';
@@ -17,6 +17,7 @@ import ActionRow from '../../design-system/components/ActionRow';
 import Button from '../../design-system/components/Button';
 import Card from '../../design-system/components/Card';
 import Text from '../../design-system/components/Text';
+import useLongTask from '../../hooks/useLongTask';
 import useQuery from '../../hooks/useQuery';
 import useWrite from '../../hooks/useWrite';
 import { describeLock } from '../../rules/collection';
@@ -30,6 +31,12 @@ function LockDetailScreen() {
   const stopwatch = useStopwatch();
   const write = useWrite();
   const [isDeleting, setIsDeleting] = useState(false);
+  const { step, run } = useLongTask();
+
+  const isGone = !lock && !step;
+  useEffect(() => {
+    if (isGone) navigation.goBack();
+  }, [isGone, navigation]);
 
   if (!lock) return <Screen />;
 
@@ -42,12 +49,11 @@ function LockDetailScreen() {
 
   const handleEdit = () => navigation.navigate('LockForm', { lockId });
 
-  const handleDelete = async () => {
-    if (await write(({ locks }) => locks.remove(lockId))) navigation.goBack();
-  };
+  const handleDelete = () => run('Deleting…', () => write(({ locks }) => locks.remove(lockId)));
 
   return (
     <Screen
+      busyStep={step}
       header={(
         <BackHeader
           title={lock.name}
@@ -88,7 +94,7 @@ function LockDetailScreen() {
           />
         </Card>
       </ScrollBody>
-      {isDeleting && (
+      {isDeleting && !step && (
         <DeleteLockDialog
           lock={lock}
           sessionCount={stats.attempts}
