@@ -36,7 +36,7 @@ test('3. Timed success and first badge', async () => {
 
   expect(toasts()).toEqual(['Badge unlocked: First Pick', 'Badge unlocked: Sub-60']);
   await tap('Log');
-  expect(logRows()).toEqual(['Brass 4-pin, 19:00, 00:42.00, Best, Success']);
+  expect(logRows()).toEqual(['Brass 4-pin, 00:42.00, 19:00, Best, Success']);
   await tap('Locks');
   expect(textOf(control('Brass 4-pin'))).toBe('Brass 4-pinBest00:42OwnedOpened');
 });

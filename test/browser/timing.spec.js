@@ -25,7 +25,7 @@ test('a pick is timed and saved, with a reload while running, while stopped and 
   await page.reload();
   await app.tap('Log');
   await expect(app.logRows).toHaveAccessibleName(
-    new RegExp(`Light tension, ${time}, Best, Success$`),
+    new RegExp(`${time}, .*Light tension, Best, Success$`),
   );
   await app.tap('Locks');
   await expect(app.control(/^Brass 4-pin/)).toContainText(`${time.slice(0, 5)}OwnedOpened`);

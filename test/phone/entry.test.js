@@ -28,7 +28,7 @@ test('index.js records a pick, keeps it, copies a post and exports, on the real 
   render(<PhoneApp />);
   await settle();
   await tap('Log');
-  expect(logRows()).toEqual([expect.stringMatching(/^Brass 4-pin, .*, 00:02\.\d\d, Best/)]);
+  expect(logRows()).toEqual([expect.stringMatching(/^Brass 4-pin, 00:02\.\d\d, .*, Best/)]);
 
   await tap('Roadmap', 'Build submission', 'Next', 'Preview', 'Copy', 'Go back');
   expect(RNCClipboard.setString).toHaveBeenCalledWith('# Belt submission: White');

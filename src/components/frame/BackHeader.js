@@ -11,7 +11,11 @@ import { column, row, spacing } from '../../design-system/spacing';
 
 const styles = StyleSheet.create({
   header: {
-    ...column, ...row, minHeight: 64, padding: spacing.xs, paddingTop: spacing.md,
+    ...column,
+    ...row,
+    minHeight: 64,
+    padding: spacing.xs,
+    paddingTop: spacing.md,
   },
   start: { minWidth: 64, alignItems: 'flex-start' },
   end: { minWidth: 64, alignItems: 'flex-end' },
@@ -24,7 +28,14 @@ function BackHeader({ title, action }) {
       <View style={styles.start}>
         <IconButton icon="chevron-back" label="Go back" onPress={() => navigation.goBack()} />
       </View>
-      <Text grow centred role="heading" variant="subheading" maxFontSizeMultiplier={1.3}>
+      <Text
+        grow
+        centred
+        role="heading"
+        aria-level={1}
+        variant="subheading"
+        maxFontSizeMultiplier={1.3}
+      >
         {title}
       </Text>
       <View style={styles.end}>{action}</View>

@@ -28,8 +28,14 @@ function TabHeader({
     <View style={styles.header}>
       <View style={styles.titleRow}>
         <View style={styles.titles}>
-          <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>{title}</Text>
-          {subtitle && <Text variant="small" tone="muted">{subtitle}</Text>}
+          <Text role="heading" aria-level={1} variant="title" maxFontSizeMultiplier={1.3}>
+            {title}
+          </Text>
+          {subtitle && (
+            <Text variant="small" tone="muted">
+              {subtitle}
+            </Text>
+          )}
         </View>
         {action}
       </View>

@@ -35,8 +35,8 @@ const useStyles = makeStyles((colors) => ({
   disc: { padding: 9, borderRadius: radius.round },
   success: { backgroundColor: colors.successSoft },
   fail: { backgroundColor: colors.dangerSoft },
-  words: { flex: 1 },
-  time: { alignItems: 'flex-end' },
+  lines: { flex: 1 },
+  line: { ...row, gap: spacing.sm },
 }));
 
 function SessionRow({
@@ -48,7 +48,7 @@ function SessionRow({
   const outcome = OUTCOMES[session.outcome];
   const duration = formatPrecise(session.durationMs);
   const detail = joinParts([formatTimeOfDay(session.startedAt), session.note]);
-  const spoken = [session.lockName, detail, duration, session.isBest && 'Best', outcome.label];
+  const spoken = [session.lockName, duration, detail, session.isBest && 'Best', outcome.label];
 
   return (
     <>
@@ -61,22 +61,24 @@ function SessionRow({
         <View style={[styles.disc, styles[session.outcome]]}>
           <Icon name={outcome.icon} size={18} tone={outcome.tone} />
         </View>
-        <View style={styles.words}>
-          <Text variant="bodyStrong">{session.lockName}</Text>
-          <Text variant="small" tone="muted" numberOfLines={2}>{detail}</Text>
-        </View>
-        <View style={styles.time}>
-          <Text
-            tabular
-            variant="subheading"
-            tone={session.outcome === 'fail' ? 'muted' : 'text'}
-            maxFontSizeMultiplier={1.3}
-          >
-            {duration}
-          </Text>
-          {session.isBest && (
-            <Tag label="Best" tone="accent"><Icon name="trophy" size={11} tone="accent" /></Tag>
-          )}
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            <Text grow variant="bodyStrong" numberOfLines={3}>{session.lockName}</Text>
+            <Text
+              tabular
+              variant="subheading"
+              tone={session.outcome === 'fail' ? 'muted' : 'text'}
+              maxFontSizeMultiplier={1.3}
+            >
+              {duration}
+            </Text>
+          </View>
+          <View style={styles.line}>
+            <Text grow variant="small" tone="muted" numberOfLines={2}>{detail}</Text>
+            {session.isBest && (
+              <Tag label="Best" tone="accent"><Icon name="trophy" size={11} tone="accent" /></Tag>
+            )}
+          </View>
         </View>
       </Touchable>
     </>

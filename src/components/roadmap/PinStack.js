@@ -10,7 +10,7 @@ import PropTypes from 'prop-types';
 import { makeStyles, useTheme } from '../../design-system/ThemeContext';
 import useEasedValue from '../../design-system/useEasedValue';
 
-const WIDTH = 26;
+const WIDTH = 24;
 const SPRING = 44;
 const DRIVER = 20;
 const PINS = 54;
@@ -18,8 +18,8 @@ const TRAVEL = 18;
 
 export const SHEAR_LINE = SPRING - TRAVEL + DRIVER + 2;
 
-const COILS = `M13 0l-7 3${'l14 6.3l-14 6.3'.repeat(3)}l7 3`;
-const KEY_PIN = `M3.5 ${DRIVER + 4}h19v20l-9.5 9l-9.5 -9z`;
+const COILS = `M12 0l-7 3${'l14 6.3l-14 6.3'.repeat(3)}l7 3`;
+const KEY_PIN = `M2.5 ${DRIVER + 4}h19v20l-9.5 9l-9.5 -9z`;
 
 const useStyles = makeStyles((colors) => ({
   chamber: { paddingBottom: 2, borderRadius: 6, backgroundColor: colors.surface },
@@ -49,7 +49,7 @@ function PinStack({ color, lift, dimmed }) {
       </Animated.View>
       <Animated.View style={{ transform: [{ translateY: between(0, -TRAVEL) }] }}>
         <Svg width={WIDTH} height={PINS}>
-          <Rect x={3} width={20} height={DRIVER} rx={4} fill={colors.outline} fillOpacity={0.55} />
+          <Rect x={2} width={20} height={DRIVER} rx={4} fill={colors.outline} fillOpacity={0.55} />
           <Path d={KEY_PIN} fill={color} fillOpacity={dimmed ? 0.45 : 1} stroke={colors.outline} />
         </Svg>
       </Animated.View>

@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
 });
 
 function TimedLockCard({
-  lock, changeable, showsRecent, onChange,
+  lock, changeable, compact, onChange,
 }) {
   if (!lock) {
     return (
@@ -47,7 +47,7 @@ function TimedLockCard({
       <View style={styles.identity}>
         {lock.beltColor && <BeltDot color={lock.beltColor} size={14} />}
         <View style={styles.words}>
-          <Text variant="bodyStrong">{lock.name}</Text>
+          <Text variant="bodyStrong" numberOfLines={compact ? 1 : 2}>{lock.name}</Text>
           {detail !== '' && (
             <Text variant="small" tone="muted" numberOfLines={1}>
               {detail}
@@ -63,7 +63,7 @@ function TimedLockCard({
           style={styles.change}
         />
       </View>
-      {showsRecent && <RecentAttempts lockId={lock.id} />}
+      {!compact && <RecentAttempts lockId={lock.id} />}
     </Card>
   );
 }
@@ -71,7 +71,7 @@ function TimedLockCard({
 TimedLockCard.propTypes = {
   lock: lockShape,
   changeable: PropTypes.bool.isRequired,
-  showsRecent: PropTypes.bool.isRequired,
+  compact: PropTypes.bool.isRequired,
   onChange: PropTypes.func.isRequired,
 };
 

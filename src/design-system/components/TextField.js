@@ -41,7 +41,7 @@ const useStyles = makeStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 84, maxHeight: 160, textAlignVertical: 'top' },
+  multiline: { minHeight: 104, maxHeight: 160, textAlignVertical: 'top' },
 }));
 
 function TextField({

@@ -6,7 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import Screen from '../../components/frame/Screen';
 import ScrollBody from '../../components/frame/ScrollBody';
 import TabHeader from '../../components/frame/TabHeader';
-import Bench from '../../components/timer/Bench';
+import Stopwatch from '../../components/timer/Stopwatch';
 import EmptyState from '../../design-system/components/EmptyState';
 import useQuery from '../../hooks/useQuery';
 
@@ -15,7 +15,7 @@ function TimerScreen() {
   const hasLocks = useQuery(({ locks }) => locks.count() > 0, []);
   return (
     <Screen header={<TabHeader title="Timer" />}>
-      {hasLocks ? <Bench /> : (
+      {hasLocks ? <Stopwatch /> : (
         <ScrollBody>
           <EmptyState
             icon="lock-closed-outline"

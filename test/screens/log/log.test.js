@@ -20,8 +20,8 @@ test('editing the best to a Fail moves it on every screen', async () => {
   await launchWithLock([42, 50], 'Timer', 'Locks', 'Log', '00:42.00', 'Fail', 'Save');
 
   expect(logRows()).toEqual([
-    'Brass 4-pin, 19:01, 00:50.00, Best, Success',
-    'Brass 4-pin, 19:00, 00:42.00, Fail',
+    'Brass 4-pin, 00:50.00, 19:01, Best, Success',
+    'Brass 4-pin, 00:42.00, 19:00, Fail',
   ]);
   await tap('Timer');
   expect(visibleText()).toContain('Best 00:50.00');
@@ -49,7 +49,7 @@ test('a changed note is not dropped without a question', async () => {
   await tap('Close', 'Cancel');
   expect(field('Note')).toHaveDisplayValue('Raked');
   await tap('Save');
-  expect(logRows()).toEqual(['Brass 4-pin, 19:00 · Raked, 00:42.00, Best, Success']);
+  expect(logRows()).toEqual(['Brass 4-pin, 00:42.00, 19:00 · Raked, Best, Success']);
 });
 
 test('filters combine, have their own empty state, and drop a deleted lock', async () => {
@@ -61,7 +61,7 @@ test('filters combine, have their own empty state, and drop a deleted lock', asy
   await phone.launch();
 
   await tap('Log', 'Success', 'All locks', 'Brass 4-pin', 'Timer', 'Log');
-  expect(logRows()).toEqual(['Brass 4-pin, 19:00, 00:10.00, Best, Success']);
+  expect(logRows()).toEqual(['Brass 4-pin, 00:10.00, 19:00, Best, Success']);
   await tap(/^Filter by lock/, 'Titalium', 'Fail');
   expect(visibleText()).toContain('No sessions match');
   await tap('Clear filters');

@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
   controls: { ...column, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });
 
-function Bench() {
+function Stopwatch() {
   const stopwatch = useStopwatch();
   const attempt = useAttempt();
   const { state, lockId, justSaved } = attempt;
@@ -57,7 +57,7 @@ function Bench() {
           <TimedLockCard
             lock={lock}
             changeable={!running}
-            showsRecent={!compact}
+            compact={compact}
             onChange={handlePick}
           />
           {showsNewBest && (
@@ -110,4 +110,4 @@ function Bench() {
   );
 }
 
-export default Bench;
+export default Stopwatch;
