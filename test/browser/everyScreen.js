@@ -6,6 +6,7 @@ import { readFixture } from '../support/fixtures';
 
 const LONG_NAME = 'Burg Wächter Gamma 700/55 high-security padlock, second copy';
 const LONG_ITEM = `${'Pick it on video in one unbroken shot, '.repeat(5)}again`;
+const LONG_ADDRESS = `https://example.com/${'x'.repeat(80)}`;
 
 const asFile = (text) => ({
   name: 'backup.json',
@@ -28,7 +29,7 @@ function extremes() {
         ...item,
         order,
         beltId: black.id,
-        text: item.lockId ? LONG_ITEM : item.text,
+        text: item.lockId ? LONG_ITEM : `${item.text} ${LONG_ADDRESS}`,
       })),
     }),
   );
@@ -45,6 +46,7 @@ async function walk(app, look, stops) {
 async function importExtremes(app) {
   await app.tap('Settings');
   await app.chooseFile(extremes());
+  await app.control('Replace').hover();
 }
 
 export const WALKS = {

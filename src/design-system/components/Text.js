@@ -14,7 +14,7 @@ const useStyles = makeStyles((colors) => ({
   ...mapValues(colors, (color) => ({ color })),
   tabular: { fontVariant: ['tabular-nums'] },
   centred: { textAlign: 'center' },
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
 }));
 
 function Text({
