@@ -2,8 +2,11 @@
  * Holds the attempt in hand: applies the stopwatch's rules to it and stores each change.
  */
 
+import debounce from 'lodash.debounce';
 import * as rules from '../rules/stopwatch';
 import { createEmitter } from '../utils/emitter';
+
+const NOTE_PAUSE_MS = 600;
 
 export default function createStopwatch({ repository, clock }) {
   const { subscribe, emit } = createEmitter();
@@ -13,6 +16,16 @@ export default function createStopwatch({ repository, clock }) {
   let attempt = stored ? rules.fromStored(stored, clock.now()) : rules.idleAttempt();
   let published = attempt;
 
+  // Timing goes on without storage. If it is still failing at Save, the user is told then.
+  const store = (now) => repository.attempt.store(rules.toStored(attempt, now)).catch(() => {});
+
+  // A commit waits for the disk, which is too slow for every keystroke.
+  const storeNote = debounce(
+    () => attempt.state === 'stopped' && store(clock.now()),
+    NOTE_PAUSE_MS,
+    { leading: true },
+  );
+
   function publish(next) {
     attempt = next;
     published = next;
@@ -21,8 +34,7 @@ export default function createStopwatch({ repository, clock }) {
 
   function publishAndStore(next, now) {
     publish(next);
-    // Timing goes on without storage. If it is still failing at Save, the user is told then.
-    repository.attempt.store(rules.toStored(next, now)).catch(() => {});
+    store(now);
   }
 
   function apply(transition) {
@@ -46,11 +58,15 @@ export default function createStopwatch({ repository, clock }) {
     start: (lockId) => apply((current, now) => rules.start(current, now, lockId)),
     stop: () => apply(rules.stop),
     resume: () => apply(rules.resume),
+    setLock: (lockId) => apply((current) => ({ ...current, lockId, justSaved: null })),
+    setOutcome: (outcome) => apply((current) => ({ ...current, outcome })),
 
-    /** Sets the lock, the outcome or the note. */
-    describe: (details) => apply((current) => ({ ...current, ...details })),
+    setNote(note) {
+      publish({ ...attempt, note });
+      storeNote();
+    },
 
-    /** Stores a stopped attempt again too, in case its last write failed. */
+    /** Stores a stopped attempt too, whose last write may have failed or still be due. */
     noteAppStateChange() {
       const now = clock.now();
       if (attempt.state !== 'idle') publishAndStore(rules.noteAppStateChange(attempt, now), now);

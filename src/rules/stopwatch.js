@@ -61,7 +61,7 @@ export function noteAppStateChange(attempt, now) {
 
 export function start(attempt, now, lockId) {
   if (attempt.state !== 'idle') return attempt;
-  return beginRun({ ...attempt, lockId, startedAt: toTimestamp(now.wall) }, now);
+  return beginRun({ ...idleAttempt(lockId), startedAt: toTimestamp(now.wall) }, now);
 }
 
 export function stop(attempt, now) {
@@ -79,8 +79,15 @@ export function resume(attempt, now) {
 
 /** What outlives the process. A monotonic reading would mean nothing to the next one. */
 export function toStored(attempt, now) {
-  const { run, accumulatedMs, ...kept } = attempt;
-  return { ...kept, elapsedMs: elapsedAt(attempt, now), readAt: toTimestamp(now.wall) };
+  return {
+    state: attempt.state,
+    lockId: attempt.lockId,
+    startedAt: attempt.startedAt,
+    outcome: attempt.outcome,
+    note: attempt.note,
+    elapsedMs: elapsedAt(attempt, now),
+    readAt: toTimestamp(now.wall),
+  };
 }
 
 export function fromStored({ elapsedMs, readAt, ...kept }, now) {

@@ -28,7 +28,13 @@ export async function createMemoryRepository({ clock = createFakeClock(), databa
       throw new Error('database or disk is full');
     }
     if (statementsLeft !== null) statementsLeft = sql === 'COMMIT' ? null : statementsLeft - 1;
-    return sqlite.execute(sql, params);
+    try {
+      return sqlite.execute(sql, params);
+    } catch (error) {
+      // eslint-disable-next-line no-console -- the stopwatch hides this, and it must fail the test
+      if (sql.includes('Attempt')) console.error(error);
+      throw error;
+    }
   }
 
   /** Every row of every table. */

@@ -32,7 +32,7 @@ const useStyles = makeStyles((colors) => ({
 }));
 
 function OutcomeFields({
-  outcome = null, note, error, compact = false, onChange,
+  outcome = null, note, error, compact = false, onChangeOutcome, onChangeNote,
 }) {
   const styles = useStyles();
 
@@ -44,7 +44,7 @@ function OutcomeFields({
         key={value}
         role="radio"
         aria-checked={chosen}
-        onPress={() => onChange({ outcome: value })}
+        onPress={() => onChangeOutcome(value)}
         style={[styles.option, compact && styles.compact, chosen && styles[value]]}
       >
         <Icon name={look.icon} size={compact ? 20 : 26} tone={tone} />
@@ -65,7 +65,7 @@ function OutcomeFields({
         placeholder="Add a note (optional)"
         enterKeyHint="done"
         value={note}
-        onChangeText={(text) => onChange({ note: text })}
+        onChangeText={onChangeNote}
       />
     </>
   );
@@ -76,7 +76,8 @@ OutcomeFields.propTypes = {
   note: PropTypes.string.isRequired,
   error: PropTypes.string,
   compact: PropTypes.bool,
-  onChange: PropTypes.func.isRequired,
+  onChangeOutcome: PropTypes.func.isRequired,
+  onChangeNote: PropTypes.func.isRequired,
 };
 
 export default OutcomeFields;

@@ -58,7 +58,8 @@ function SessionEditor({ session, onClose }) {
         compact
         outcome={fields.outcome}
         note={fields.note}
-        onChange={(change) => setFields({ ...fields, ...change })}
+        onChangeOutcome={(outcome) => setFields({ ...fields, outcome })}
+        onChangeNote={(note) => setFields({ ...fields, note })}
       />
     </EditSheet>
   );

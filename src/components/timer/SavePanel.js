@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
 });
 
 function SavePanel({
-  outcome = null, note, compact, onChange, onSave,
+  outcome = null, note, compact, onChangeOutcome, onChangeNote, onSave,
 }) {
   const [hasTried, setHasTried] = useState(false);
   return (
@@ -28,7 +28,8 @@ function SavePanel({
         note={note}
         error={hasTried && !outcome ? 'Choose Success or Fail first.' : undefined}
         compact={compact}
-        onChange={onChange}
+        onChangeOutcome={onChangeOutcome}
+        onChangeNote={onChangeNote}
       />
       <Button label="Save" onPress={outcome ? onSave : () => setHasTried(true)} />
     </Card>
@@ -39,7 +40,8 @@ SavePanel.propTypes = {
   outcome: outcomeType,
   note: PropTypes.string.isRequired,
   compact: PropTypes.bool.isRequired,
-  onChange: PropTypes.func.isRequired,
+  onChangeOutcome: PropTypes.func.isRequired,
+  onChangeNote: PropTypes.func.isRequired,
   onSave: PropTypes.func.isRequired,
 };
 

@@ -47,7 +47,7 @@ function Stopwatch() {
 
   const handleChoose = (id) => {
     setIsPicking(false);
-    stopwatch.describe({ lockId: id });
+    stopwatch.setLock(id);
   };
 
   return (
@@ -83,7 +83,8 @@ function Stopwatch() {
               outcome={attempt.outcome}
               note={attempt.note}
               compact={compact}
-              onChange={stopwatch.describe}
+              onChangeOutcome={stopwatch.setOutcome}
+              onChangeNote={stopwatch.setNote}
               onSave={ending.save}
             />
           ) : (

@@ -41,7 +41,7 @@ function LockDetailScreen() {
   if (!lock) return <Screen />;
 
   const handleTime = () => {
-    if (stopwatch.getAttempt().state === 'idle') stopwatch.describe({ lockId });
+    if (stopwatch.getAttempt().state === 'idle') stopwatch.setLock(lockId);
     navigation.popTo('Tabs', { screen: 'Timer' });
   };
 

@@ -166,3 +166,16 @@ test('Stop, Resume and Start take effect even if storing fails', async () => {
   expect(digits()).toBe('00:01.00');
   expect(toasts()).toEqual([]);
 });
+
+test('an attempt that follows a save survives a kill too', async () => {
+  await phone.wait(5 * SECOND);
+  await tap('Stop', 'Success', 'Save');
+  await phone.time(42 * SECOND);
+  expect(visibleText()).not.toContain('New personal best');
+  for (const typed of ['R', 'Raked']) await type('Note', typed);
+  await settle(SECOND);
+  await reopenAfter(SECOND);
+
+  expect(digits()).toBe('00:42.00');
+  expect(field('Note')).toHaveDisplayValue('Raked');
+});
