@@ -3,7 +3,7 @@
  */
 
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import PropTypes from 'prop-types';
 import { useAttempt } from '../context/StopwatchContext';
 import Icon from '../design-system/components/Icon';
@@ -15,6 +15,9 @@ import { makeStyles } from '../design-system/ThemeContext';
 const ICONS = {
   Roadmap: 'map', Timer: 'stopwatch', Log: 'list', Locks: 'lock-closed', Badges: 'ribbon',
 };
+
+// VoiceOver has no word for the tab role.
+const ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
 const useStyles = makeStyles((colors) => ({
   tab: {
@@ -40,7 +43,7 @@ function TabButton({ name, active, onPress }) {
   const tone = active ? 'accent' : 'muted';
   return (
     <Touchable
-      role="tab"
+      role={ROLE}
       aria-selected={active}
       aria-label={showsRun ? `${name}, running` : name}
       onPress={() => onPress(name)}

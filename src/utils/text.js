@@ -1,10 +1,12 @@
 import deburr from 'lodash.deburr';
 
-const UNPAIRED_SURROGATE = /[\uD800-\uDFFF]/gu;
+const PAIR_OR_HALF = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+
+const replaceHalf = (match) => (match.length === 2 ? match : '\uFFFD');
 
 /** Text as it is stored. SQLite would cut it at a NUL, and UTF-8 cannot hold half an emoji. */
 export function cleanText(text) {
-  return text.replaceAll('\0', '').replace(UNPAIRED_SURROGATE, '\uFFFD').trim();
+  return text.replaceAll('\0', '').replace(PAIR_OR_HALF, replaceHalf).trim();
 }
 
 /** Counts code points, as SQLite's length() does. */

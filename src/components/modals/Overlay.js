@@ -1,13 +1,14 @@
 /**
  * The modal layer under every dialog and sheet. It shows for as long as it is mounted.
- * Android's Back, Escape and a tap on the scrim all call `onDismiss`.
+ * Android's Back, Escape and a tap on the scrim all call `onDismiss`. It has no animation, because
+ * iOS freezes if one modal opens while another is still fading out.
  */
 
 import {
   KeyboardAvoidingView, Modal, Pressable, StyleSheet,
 } from 'react-native';
 import PropTypes from 'prop-types';
-import { makeStyles, useTheme } from '../../design-system/ThemeContext';
+import { makeStyles } from '../../design-system/ThemeContext';
 import ToastOutlet from '../frame/ToastOutlet';
 
 const useStyles = makeStyles((colors) => ({
@@ -16,14 +17,12 @@ const useStyles = makeStyles((colors) => ({
 
 function Overlay({ label, onDismiss = () => {}, children }) {
   const styles = useStyles();
-  const { reduceMotion } = useTheme();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      animationType={reduceMotion ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onDismiss}
     >

@@ -16,6 +16,7 @@ import Text from '../../design-system/components/Text';
 import Touchable from '../../design-system/components/Touchable';
 import { TOUCH_TARGET, radius, row } from '../../design-system/spacing';
 import { makeStyles } from '../../design-system/ThemeContext';
+import useAnnouncement from '../../design-system/useAnnouncement';
 import { toDay } from '../../utils/dates';
 
 const WEEKDAYS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
@@ -39,6 +40,7 @@ function Calendar({ day, lastDay, onChange }) {
   const styles = useStyles();
   const [month, setMonth] = useState(() => startOfMonth(parseISO(day)));
   const title = format(month, 'MMMM yyyy');
+  useAnnouncement(title);
   const prefix = format(month, 'yyyy-MM-');
 
   const renderArrow = (icon, label, months) => {
