@@ -9,6 +9,7 @@ import CrashBoundary from './src/components/frame/CrashBoundary';
 import RepositoryGate from './src/components/frame/RepositoryGate';
 import ToastOutlet from './src/components/frame/ToastOutlet';
 import { StopwatchProvider } from './src/context/StopwatchContext';
+import { TapShieldProvider } from './src/context/TapShieldContext';
 import { ToastProvider } from './src/context/ToastContext';
 import { ThemeProvider } from './src/design-system/ThemeContext';
 import RootNavigator from './src/navigation/RootNavigator';
@@ -26,7 +27,9 @@ function App({ services, windowMetrics = initialWindowMetrics }) {
           <CrashBoundary>
             <RepositoryGate services={services}>
               <StopwatchProvider>
-                <RootNavigator />
+                <TapShieldProvider>
+                  <RootNavigator />
+                </TapShieldProvider>
               </StopwatchProvider>
             </RepositoryGate>
           </CrashBoundary>

@@ -11,6 +11,7 @@ import * as clipboard from './services/clipboard';
 import * as files from './services/files';
 import * as screenAwake from './services/screenAwake';
 import { openStoredDatabase } from './services/storedDatabase';
+import { keepTouchesOnTheirTarget } from './touches';
 
 const wantsSample = new URLSearchParams(window.location.search).has('sample');
 document.getElementById('to-sample').hidden = wantsSample;
@@ -31,6 +32,8 @@ const services = {
 
 // A phone has every font from the start. A browser would fetch each when it is first needed.
 document.fonts.forEach((font) => font.load());
+
+keepTouchesOnTheirTarget();
 
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, {

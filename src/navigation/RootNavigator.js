@@ -5,6 +5,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'react-native';
+import { useRaiseShield } from '../context/TapShieldContext';
 import { useTheme } from '../design-system/ThemeContext';
 import { themes } from '../design-system/themes';
 import LockDetailScreen from '../screens/locks/LockDetailScreen';
@@ -19,16 +20,22 @@ import Tabs from './Tabs';
 const Stack = createNativeStackNavigator();
 
 // The navigator's own background shows between screens during a transition.
-const NAVIGATION_THEMES = mapValues({ light: DefaultTheme, dark: DarkTheme }, (base, scheme) => (
-  { ...base, colors: { ...base.colors, background: themes[scheme].background } }
-));
+const NAVIGATION_THEMES = mapValues({ light: DefaultTheme, dark: DarkTheme }, (base, scheme) => ({
+  ...base,
+  colors: { ...base.colors, background: themes[scheme].background },
+}));
 
 function RootNavigator() {
   const { scheme } = useTheme();
+  const raiseShield = useRaiseShield();
   return (
     <NavigationContainer theme={NAVIGATION_THEMES[scheme]} documentTitle={{ enabled: false }}>
       <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
-      <Stack.Navigator screenOptions={screenOptions} screenLayout={screenLayout}>
+      <Stack.Navigator
+        screenOptions={screenOptions}
+        screenLayout={screenLayout}
+        screenListeners={{ focus: raiseShield }}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="LockDetail" component={LockDetailScreen} />
         <Stack.Screen name="LockForm" component={LockFormScreen} />

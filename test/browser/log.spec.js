@@ -32,7 +32,11 @@ test('deep in the Log, an edit, a delete and a visit elsewhere keep the scroll p
       [scroller, minY],
     )
   ).jsonValue();
-  const below = async () => (await rowAt(450)).name;
+  async function below() {
+    // Waits out the double-tap shield. Playwright would otherwise scroll to get around it.
+    await app.control('Log').hover();
+    return (await rowAt(450)).name;
+  }
   await below();
   const anchor = await rowAt(200);
 

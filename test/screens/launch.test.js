@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createRepository } from '../../src/repository';
 import { openMemoryDatabase } from '../fakes/repository';
-import { createPhone, launchWithLock } from '../support/phone';
+import { createPhone } from '../support/phone';
 import { addLock } from '../support/records';
 import { hasControl, tap, visibleText } from '../support/user';
 
@@ -36,12 +36,14 @@ test('a database from a newer version is refused and left as it is', async () =>
 });
 
 test('a screen that crashes leaves the stopwatch running, and can be retried', async () => {
-  const phone = await launchWithLock([], 'Timer', 'Start');
+  const phone = await createPhone();
+  await addLock(phone);
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const read = jest.spyOn(phone.repository.badges, 'list').mockImplementation(() => {
     throw new Error('disk I/O error');
   });
-  await tap('Badges');
+  await phone.launch();
+  await tap('Timer', 'Start', 'Badges');
   expect(visibleText()).toContain('Something went wrong');
   expect(hasControl('Timer, running')).toBe(true);
 

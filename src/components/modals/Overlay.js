@@ -4,10 +4,12 @@
  * iOS freezes if one modal opens while another is still fading out.
  */
 
+import { useLayoutEffect } from 'react';
 import {
   KeyboardAvoidingView, Modal, Pressable, StyleSheet,
 } from 'react-native';
 import PropTypes from 'prop-types';
+import { TapCover, useRaiseShield, useShieldAfter } from '../../context/TapShieldContext';
 import { makeStyles } from '../../design-system/ThemeContext';
 import ToastOutlet from '../frame/ToastOutlet';
 
@@ -17,6 +19,10 @@ const useStyles = makeStyles((colors) => ({
 
 function Overlay({ label, onDismiss = () => {}, children }) {
   const styles = useStyles();
+  const raiseShield = useRaiseShield();
+  useLayoutEffect(raiseShield, [raiseShield]);
+  useShieldAfter(label);
+
   return (
     <Modal
       transparent
@@ -41,6 +47,7 @@ function Overlay({ label, onDismiss = () => {}, children }) {
         {children}
       </KeyboardAvoidingView>
       <ToastOutlet />
+      <TapCover />
     </Modal>
   );
 }

@@ -6,6 +6,7 @@
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import PropTypes from 'prop-types';
+import { useShieldAfter } from '../../context/TapShieldContext';
 import Button from '../../design-system/components/Button';
 import Card from '../../design-system/components/Card';
 import Text from '../../design-system/components/Text';
@@ -29,6 +30,7 @@ function ChecklistEditor({ belt, items, onDone }) {
   const form = useRequirementForm('', (requirements, text) => requirements.add(belt.id, text));
   const guard = useLeaveGuard(form.hasChanges);
   const scroller = useRef(null);
+  useShieldAfter(items);
 
   const showNewItem = () => requestAnimationFrame(() => scroller.current?.scrollToEnd());
   const handleAdd = () => form.submitThen(showNewItem);

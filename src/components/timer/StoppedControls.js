@@ -6,8 +6,13 @@ import PropTypes from 'prop-types';
 import Button from '../../design-system/components/Button';
 import ButtonRow from '../../design-system/components/ButtonRow';
 import Text from '../../design-system/components/Text';
+import useAnnouncement from '../../design-system/useAnnouncement';
+import { formatPrecise } from '../../utils/durations';
 
-function StoppedControls({ atLimit, onReset, onResume }) {
+function StoppedControls({
+  elapsedMs, atLimit, onReset, onResume,
+}) {
+  useAnnouncement(`Stopped at ${formatPrecise(elapsedMs)}`);
   return (
     <>
       {atLimit && (
@@ -31,6 +36,7 @@ function StoppedControls({ atLimit, onReset, onResume }) {
 }
 
 StoppedControls.propTypes = {
+  elapsedMs: PropTypes.number.isRequired,
   atLimit: PropTypes.bool.isRequired,
   onReset: PropTypes.func.isRequired,
   onResume: PropTypes.func.isRequired,

@@ -5,11 +5,11 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useAttempt, useStopwatch } from '../../context/StopwatchContext';
+import { useShieldAfter } from '../../context/TapShieldContext';
 import { column, spacing } from '../../design-system/spacing';
 import useAttemptEnding from '../../hooks/useAttemptEnding';
 import useQuery from '../../hooks/useQuery';
 import { hasReachedLimit } from '../../rules/stopwatch';
-import DoubleTapShield from '../frame/DoubleTapShield';
 import ScrollBody from '../frame/ScrollBody';
 import LockPicker from '../locks/LockPicker';
 import Dialog from '../modals/Dialog';
@@ -37,6 +37,7 @@ function Stopwatch() {
   const ending = useAttemptEnding();
   const [isPicking, setIsPicking] = useState(false);
   const compact = useWindowDimensions().height < ROOMY_HEIGHT && state === 'stopped';
+  useShieldAfter(state);
 
   const running = state === 'running';
   const { asked } = ending;
@@ -52,51 +53,50 @@ function Stopwatch() {
 
   return (
     <>
-      <DoubleTapShield scene={state}>
-        <ScrollBody style={compact ? styles.compactBody : styles.body}>
-          <TimedLockCard
-            lock={lock}
-            changeable={!running}
+      <ScrollBody style={compact ? styles.compactBody : styles.body}>
+        <TimedLockCard
+          lock={lock}
+          changeable={!running}
+          compact={compact}
+          onChange={handlePick}
+        />
+        {showsNewBest && (
+        <NewBestBanner bestMs={lock.bestMs} previousBestMs={justSaved.previousBestMs} />
+        )}
+        <Display
+          bestMs={lock?.bestMs}
+          running={running}
+          compact={compact}
+          onStop={stopwatch.stop}
+        />
+        {state === 'stopped' && (
+        <StoppedControls
+          elapsedMs={attempt.accumulatedMs}
+          atLimit={hasReachedLimit(attempt)}
+          onReset={ending.reset}
+          onResume={stopwatch.resume}
+        />
+        )}
+      </ScrollBody>
+      <View style={styles.controls}>
+        {state === 'stopped' ? (
+          <SavePanel
+            outcome={attempt.outcome}
+            note={attempt.note}
             compact={compact}
-            onChange={handlePick}
+            onChangeOutcome={stopwatch.setOutcome}
+            onChangeNote={stopwatch.setNote}
+            onSave={ending.save}
           />
-          {showsNewBest && (
-            <NewBestBanner bestMs={lock.bestMs} previousBestMs={justSaved.previousBestMs} />
-          )}
-          <Display
-            bestMs={lock?.bestMs}
+        ) : (
+          <RunControls
             running={running}
-            compact={compact}
+            onStart={handleStart}
             onStop={stopwatch.stop}
+            onReset={ending.reset}
           />
-          {state === 'stopped' && (
-            <StoppedControls
-              atLimit={hasReachedLimit(attempt)}
-              onReset={ending.reset}
-              onResume={stopwatch.resume}
-            />
-          )}
-        </ScrollBody>
-        <View style={styles.controls}>
-          {state === 'stopped' ? (
-            <SavePanel
-              outcome={attempt.outcome}
-              note={attempt.note}
-              compact={compact}
-              onChangeOutcome={stopwatch.setOutcome}
-              onChangeNote={stopwatch.setNote}
-              onSave={ending.save}
-            />
-          ) : (
-            <RunControls
-              running={running}
-              onStart={handleStart}
-              onStop={stopwatch.stop}
-              onReset={ending.reset}
-            />
-          )}
-        </View>
-      </DoubleTapShield>
+        )}
+      </View>
       {isPicking && (
         <LockPicker
           chosenId={lock?.id}

@@ -10,6 +10,7 @@ import Screen from '../../components/frame/Screen';
 import ScrollBody from '../../components/frame/ScrollBody';
 import LockFields from '../../components/locks/LockFields';
 import LeaveDialog from '../../components/modals/LeaveDialog';
+import { useRaiseShield } from '../../context/TapShieldContext';
 import { useShowToast } from '../../context/ToastContext';
 import Button from '../../design-system/components/Button';
 import useLeaveGuard from '../../hooks/useLeaveGuard';
@@ -23,6 +24,7 @@ function LockFormScreen() {
   const lock = useQuery(({ locks }) => locks.get(lockId), [lockId]);
   const write = useWrite();
   const showToast = useShowToast();
+  const raiseShield = useRaiseShield();
   const form = useForm({
     defaultValues: toFormValues(lock ?? NEW_LOCK),
     resolver: valibotResolver(lockForm),
@@ -35,6 +37,7 @@ function LockFormScreen() {
   })());
 
   const startAnother = ({ name }) => {
+    raiseShield();
     showToast(`Added ${name}`);
     form.reset(toFormValues(NEW_LOCK), { keepFieldsRef: true });
     form.setFocus('name');

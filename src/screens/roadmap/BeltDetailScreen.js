@@ -13,6 +13,7 @@ import ChecklistEditor from '../../components/roadmap/ChecklistEditor';
 import ChecklistItem from '../../components/roadmap/ChecklistItem';
 import EarnAction from '../../components/roadmap/EarnAction';
 import EmptyChecklist from '../../components/roadmap/EmptyChecklist';
+import { useShieldAfter } from '../../context/TapShieldContext';
 import Button from '../../design-system/components/Button';
 import Card from '../../design-system/components/Card';
 import SectionTitle from '../../design-system/components/SectionTitle';
@@ -27,6 +28,7 @@ function BeltDetailScreen() {
   const { belts } = useQuery((repository) => repository.belts.ladder(), []);
   const items = useQuery(({ requirements }) => requirements.list(beltId), [beltId]);
   const [isEditing, setIsEditing] = useState(false);
+  useShieldAfter(isEditing);
   const belt = belts.find(({ id }) => id === beltId);
 
   if (onlyEditing) return <ChecklistEditor belt={belt} items={items} />;

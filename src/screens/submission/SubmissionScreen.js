@@ -14,6 +14,7 @@ import ChecklistStep from '../../components/submission/ChecklistStep';
 import PreviewStep from '../../components/submission/PreviewStep';
 import StepIndicator, { STEPS } from '../../components/submission/StepIndicator';
 import { useServices } from '../../context/ServicesContext';
+import { useShieldAfter } from '../../context/TapShieldContext';
 import { useShowToast } from '../../context/ToastContext';
 import Button from '../../design-system/components/Button';
 import Card from '../../design-system/components/Card';
@@ -29,6 +30,7 @@ function SubmissionScreen() {
   const showToast = useShowToast();
   const [beltId, setBeltId] = useState(params.beltId);
   const [step, setStep] = useState(params.step);
+  useShieldAfter(step);
 
   const { belts } = useQuery((repository) => repository.belts.ladder(), []);
   const items = useQuery(({ requirements }) => requirements.list(beltId), [beltId]);
