@@ -4,11 +4,17 @@
 
 import { countOf, foldText, joinParts } from '../utils/text';
 
-export const makerAndModel = (lock) => joinParts([lock.maker, lock.model], ' ');
+const makerAndModel = (lock) => joinParts([lock.maker, lock.model], ' ');
+
+/** The maker and model, or '' where they would only repeat the name. */
+export function productOf(lock) {
+  const padded = (text) => ` ${foldText(text).split(/\s+/).join(' ')} `;
+  return padded(lock.name).includes(padded(makerAndModel(lock))) ? '' : makerAndModel(lock);
+}
 
 /** "Master Lock 140 · 4 pins" */
 export function describeLock(lock) {
-  return joinParts([makerAndModel(lock), lock.pinCount && countOf(lock.pinCount, 'pin')]);
+  return joinParts([productOf(lock), lock.pinCount && countOf(lock.pinCount, 'pin')]);
 }
 
 const compare = (a, b) => Number(a > b) - Number(a < b);

@@ -6,8 +6,8 @@
  */
 
 import { formatSeconds } from '../utils/durations';
-import { countOf, foldText } from '../utils/text';
-import { makerAndModel } from './collection';
+import { countOf } from '../utils/text';
+import { productOf } from './collection';
 
 // eslint-disable-next-line no-control-regex -- a control character would break a Markdown address
 const ADDRESS = /(https?:\/\/[^\s<>\u0000-\u001F\u007F]+)/i;
@@ -25,9 +25,8 @@ function typed(text) {
 }
 
 function lockSpans(lock) {
-  const product = makerAndModel(lock);
-  const padded = (text) => ` ${collapse(foldText(text))} `;
-  if (product === '' || padded(lock.name).includes(padded(product))) return typed(lock.name);
+  const product = productOf(lock);
+  if (product === '') return typed(lock.name);
   return [...typed(lock.name), ...words(' ('), ...typed(product), ...words(')')];
 }
 

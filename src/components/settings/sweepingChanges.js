@@ -6,13 +6,14 @@ import { countOf, joinParts } from '../../utils/text';
 import { ATTEMPT_GOES_TOO } from '../modals/questions';
 
 function inWords(counts) {
-  const most = [
+  const parts = [
     countOf(counts.locks, 'lock'),
     countOf(counts.sessions, 'session'),
-    countOf(counts.items, 'checklist item'),
-    countOf(counts.belts, 'earned belt'),
-  ];
-  return `${most.join(', ')} and ${countOf(counts.badges, 'badge')}`;
+    counts.items > 0 && countOf(counts.items, 'checklist item'),
+    counts.belts > 0 && countOf(counts.belts, 'earned belt'),
+    counts.badges > 0 && countOf(counts.badges, 'badge'),
+  ].filter(Boolean);
+  return `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}`;
 }
 
 function countsOf(backup) {

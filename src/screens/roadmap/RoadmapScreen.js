@@ -13,6 +13,7 @@ import RankCard from '../../components/roadmap/RankCard';
 import Button from '../../design-system/components/Button';
 import Card from '../../design-system/components/Card';
 import IconButton from '../../design-system/components/IconButton';
+import Text from '../../design-system/components/Text';
 import useQuery from '../../hooks/useQuery';
 
 function RoadmapScreen() {
@@ -41,6 +42,9 @@ function RoadmapScreen() {
       <ScrollBody>
         <RankCard rankName={rank?.name} percent={percent}>
           <Cutaway belts={belts} />
+          <Text centred variant="small" tone="muted">
+            {target ? `Next pin: the ${target.name.toLowerCase()} belt` : 'Every pin is set'}
+          </Text>
           <Button
             variant="secondary"
             icon="document-text-outline"

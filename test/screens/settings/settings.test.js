@@ -94,7 +94,7 @@ describe('import', () => {
     const before = phone.tables();
     await tap('Import from JSON');
     expect(
-      screen.getByText(/^The file has 1 lock, 1 session, .* replace the 1 lock, 2 sessions, /s),
+      screen.getByText(/^The file has 1 lock, 1 session .* replace the 1 lock, 2 sessions /s),
     ).toBeVisible();
     await tap('Cancel');
 
