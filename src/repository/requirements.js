@@ -4,7 +4,9 @@ import { requirementText } from '../rules/fields';
 import Refusal from '../rules/Refusal';
 import { getLock } from './locks';
 
-const rowsOf = (db, beltId) => db.run('SELECT * FROM Requirement WHERE beltId = ? ORDER BY "order", id', [beltId]);
+function rowsOf(db, beltId) {
+  return db.run('SELECT * FROM Requirement WHERE beltId = ? ORDER BY "order", id', [beltId]);
+}
 
 export const toRequirement = (row) => ({ ...row, done: Boolean(row.done) });
 

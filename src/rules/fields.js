@@ -22,7 +22,7 @@ export const optionalText = orNull(
   ),
 );
 
-export function requiredText(maxLength) {
+function requiredText(maxLength) {
   return v.pipe(
     text,
     v.nonEmpty("can't be empty"),

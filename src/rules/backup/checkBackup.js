@@ -44,7 +44,9 @@ function checkTable(name, rows, seen) {
     const row = parse(ROW_SCHEMAS[name], input, place);
     unique.forEach((field) => {
       const values = seen[name][field];
-      if (values.has(row[field])) refuse(place, `${field} repeats an earlier ${label.toLowerCase()}'s`);
+      if (values.has(row[field])) {
+        refuse(place, `${field} repeats an earlier ${label.toLowerCase()}'s`);
+      }
       values.add(row[field]);
     });
     links.forEach(([field, target]) => {
@@ -57,13 +59,17 @@ function checkTable(name, rows, seen) {
 }
 
 function checkLadder(belts) {
-  if (belts.length !== BELTS.length) refuse('Belts', `there must be ${BELTS.length}, not ${belts.length}`);
+  if (belts.length !== BELTS.length) {
+    refuse('Belts', `there must be ${BELTS.length}, not ${belts.length}`);
+  }
 
   return belts.map((belt, index) => {
     const place = `Belt ${index + 1}`;
     const { name } = BELTS[belt.order - 1];
     const below = belts.find((other) => other.order === belt.order - 1);
-    if (belt.name.trim().toLowerCase() !== name.toLowerCase()) refuse(place, `name must be ${name}`);
+    if (belt.name.trim().toLowerCase() !== name.toLowerCase()) {
+      refuse(place, `name must be ${name}`);
+    }
     if (belt.earnedAt && below?.earnedAt === null) {
       refuse(place, 'earnedAt is set, but the belt below it is not earned');
     }

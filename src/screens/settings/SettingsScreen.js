@@ -3,7 +3,6 @@
  */
 
 import { useState } from 'react';
-import { useNavigation, useRoute } from '@react-navigation/native';
 import BackHeader from '../../components/frame/BackHeader';
 import Screen from '../../components/frame/Screen';
 import ScrollBody from '../../components/frame/ScrollBody';
@@ -12,7 +11,6 @@ import About from '../../components/settings/About';
 import { eraseAll, replaceAll, resetLadder } from '../../components/settings/sweepingChanges';
 import { useServices } from '../../context/ServicesContext';
 import { useAttempt } from '../../context/StopwatchContext';
-import { useShowToast } from '../../context/ToastContext';
 import ActionRow from '../../design-system/components/ActionRow';
 import Card from '../../design-system/components/Card';
 import Notice from '../../design-system/components/Notice';
@@ -22,17 +20,11 @@ import useExport from '../../hooks/useExport';
 import useImportFile from '../../hooks/useImportFile';
 import useLongTask from '../../hooks/useLongTask';
 import useQuery from '../../hooks/useQuery';
-import useWrite from '../../hooks/useWrite';
+import useSweepingChange from '../../hooks/useSweepingChange';
 import { formatDateAndTime } from '../../utils/dates';
 
-const WHY_EXPORT = "Your data is on this phone only, and stays out of the phone's cloud backup. An export is the way to keep it safe or move it.";
-
 function SettingsScreen() {
-  const navigation = useNavigation();
-  const route = useRoute();
   const { files } = useServices();
-  const write = useWrite();
-  const showToast = useShowToast();
   const lastExportAt = useQuery(({ settings }) => settings.lastExportAt(), []);
   const atStake = {
     counts: useQuery(({ everything }) => everything.counts(), []),
@@ -40,27 +32,21 @@ function SettingsScreen() {
   };
 
   const [problem, setProblem] = useState(null);
-  const [proposal, setProposal] = useState(null);
   const { step, run } = useLongTask();
+  const {
+    proposal, propose, confirm, cancel,
+  } = useSweepingChange(run);
 
   const handleExport = useExport({ run, onProblem: setProblem });
   const handleImport = useImportFile({
     run,
     onProblem: setProblem,
-    onChecked: (backup) => setProposal(replaceAll(atStake, backup)),
-  });
-
-  const handleConfirm = () => run(proposal.step, async () => {
-    const change = await write(proposal.apply);
-    if (!change) return;
-    setProposal(null);
-    showToast(proposal.done);
-    // New tabs, so that no filter or search outlives the data that it was for.
-    if (change.replacedAll) navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, route] });
+    onChecked: (backup) => propose(replaceAll(atStake, backup)),
   });
 
   return (
     <Screen header={<BackHeader title="Settings" />} busyStep={step}>
+      {/* The key scrolls back to the top, where a new problem shows. */}
       <ScrollBody key={problem?.message}>
         {problem && (
           <Notice
@@ -88,7 +74,8 @@ function SettingsScreen() {
           />
         </Card>
         <Text variant="small" tone="muted">
-          {WHY_EXPORT}
+          Your data is on this phone only, and stays out of its cloud backup. An export is the way
+          to keep it safe or move it.
         </Text>
         <SectionTitle title="Start over" />
         <Card divided>
@@ -96,24 +83,20 @@ function SettingsScreen() {
             icon="refresh"
             label="Reset belt ladder"
             detail="Keeps locks, sessions and badges"
-            onPress={() => setProposal(resetLadder(atStake))}
+            onPress={() => propose(resetLadder(atStake))}
           />
           <ActionRow
             icon="trash-outline"
             tone="danger"
             label="Erase all data"
             detail="Cannot be undone"
-            onPress={() => setProposal(eraseAll(atStake, files))}
+            onPress={() => propose(eraseAll(atStake, files))}
           />
         </Card>
         <About />
       </ScrollBody>
       {proposal && !step && (
-        <Dialog
-          question={proposal.question}
-          onConfirm={handleConfirm}
-          onCancel={() => setProposal(null)}
-        />
+        <Dialog question={proposal.question} onConfirm={confirm} onCancel={cancel} />
       )}
     </Screen>
   );
