@@ -14,7 +14,9 @@ const INLINE_MARKS = /[\\`*_[\]<>&#~|^]/g;
 const LIST_MARKER = /^(\d+(?=[.)](?: |$))|(?=[-+]))/;
 
 // Inside an address, a backslash would become part of the link on Reddit and Discord.
-const writeSpan = ({ text, isAddress }) => (isAddress ? `<${text}>` : text.replace(INLINE_MARKS, '\\$&'));
+function writeSpan({ text, isAddress }) {
+  return isAddress ? `<${text}>` : text.replace(INLINE_MARKS, '\\$&');
+}
 
 const writeLine = (spans) => spans.map(writeSpan).join('').replace(LIST_MARKER, '$1\\');
 

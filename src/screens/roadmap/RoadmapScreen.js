@@ -27,7 +27,9 @@ function RoadmapScreen() {
     [navigation],
   );
 
-  const handleBuild = () => navigation.navigate('Submission', { beltId: (target ?? rank).id, step: 'belt' });
+  const handleBuild = () => {
+    navigation.navigate('Submission', { beltId: (target ?? rank).id, step: 'belt' });
+  };
 
   const settingsButton = (
     <IconButton
