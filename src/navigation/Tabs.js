@@ -2,7 +2,7 @@
  * The five tabs.
  */
 
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import BadgesScreen from '../screens/badges/BadgesScreen';
 import LocksScreen from '../screens/locks/LocksScreen';
@@ -34,7 +34,9 @@ function Tabs() {
   // Mounting the other tabs one by one after launch keeps that work out of their first taps.
   const [mounted, setMounted] = useState(1);
   useEffect(() => {
-    const timer = setTimeout(() => setMounted(Math.min(mounted + 1, TABS.length)), MOUNT_EVERY_MS);
+    // As a transition, so that a tap that comes meanwhile goes first.
+    const mountNext = () => startTransition(() => setMounted(Math.min(mounted + 1, TABS.length)));
+    const timer = setTimeout(mountNext, MOUNT_EVERY_MS);
     return () => clearTimeout(timer);
   }, [mounted]);
 
