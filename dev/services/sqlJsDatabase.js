@@ -4,6 +4,8 @@
 
 import { CONNECTION_PRAGMAS } from '../../src/repository/connection';
 
+const QUERY = /^\s*(SELECT|INSERT|UPDATE|DELETE)\b/;
+
 export function createSqlJsDatabase(SQL, bytes) {
   const sqlite = new SQL.Database(bytes);
   const prepared = new Map();
@@ -44,7 +46,10 @@ export function createSqlJsDatabase(SQL, bytes) {
     toBytes() {
       const file = sqlite.export();
       CONNECTION_PRAGMAS.forEach((pragma) => sqlite.run(pragma));
-      [...prepared.keys()].filter((sql) => !sql.startsWith('CREATE')).forEach(prepare);
+      // Closing freed every statement. Preparing the queries now keeps that work out of taps.
+      const queries = [...prepared.keys()].filter((sql) => QUERY.test(sql));
+      prepared.clear();
+      queries.forEach(prepare);
       return file;
     },
   };
