@@ -87,8 +87,11 @@ module.exports = {
       },
     },
     {
-      // These wrap one core component and pass its props through.
-      files: ['src/design-system/components/**', 'src/components/**/{Form,Draft}Field.js'],
+      // These wrap one component and pass its props through.
+      files: [
+        'src/design-system/components/**',
+        'src/components/**/{FormField,DraftField,EmptyScreen}.js',
+      ],
       rules: { 'react/jsx-props-no-spreading': 'off' },
     },
     {

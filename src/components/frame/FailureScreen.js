@@ -3,24 +3,18 @@
  */
 
 import PropTypes from 'prop-types';
-import EmptyState from '../../design-system/components/EmptyState';
-import Screen from './Screen';
-import ScrollBody from './ScrollBody';
-import TabHeader from './TabHeader';
+import EmptyScreen from './EmptyScreen';
 
 function FailureScreen({ title, message, onRetry }) {
   return (
-    <Screen header={<TabHeader title="Last Pin" />}>
-      <ScrollBody>
-        <EmptyState
-          icon="warning-outline"
-          title={title}
-          message={message}
-          actionLabel="Retry"
-          onAction={onRetry}
-        />
-      </ScrollBody>
-    </Screen>
+    <EmptyScreen
+      heading="Last Pin"
+      icon="warning-outline"
+      title={title}
+      message={message}
+      actionLabel="Retry"
+      onAction={onRetry}
+    />
   );
 }
 

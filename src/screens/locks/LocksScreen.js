@@ -4,11 +4,10 @@
 
 import { useCallback, useDeferredValue, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import EmptyScreen from '../../components/frame/EmptyScreen';
 import Screen from '../../components/frame/Screen';
-import ScrollBody from '../../components/frame/ScrollBody';
 import TabHeader from '../../components/frame/TabHeader';
 import LockList from '../../components/locks/LockList';
-import EmptyState from '../../design-system/components/EmptyState';
 import IconButton from '../../design-system/components/IconButton';
 import SearchField from '../../design-system/components/SearchField';
 import useQuery from '../../hooks/useQuery';
@@ -34,17 +33,15 @@ function LocksScreen() {
 
   if (locks.length === 0) {
     return (
-      <Screen header={<TabHeader title="Locks" action={addButton} />}>
-        <ScrollBody>
-          <EmptyState
-            icon="lock-closed-outline"
-            title="Add the locks you own."
-            message="A name is all it takes. Borrowed locks are welcome too."
-            actionLabel="Add your first lock"
-            onAction={handleAdd}
-          />
-        </ScrollBody>
-      </Screen>
+      <EmptyScreen
+        heading="Locks"
+        headerAction={addButton}
+        icon="lock-closed-outline"
+        title="Add the locks you own."
+        message="A name is all it takes. Borrowed locks are welcome too."
+        actionLabel="Add your first lock"
+        onAction={handleAdd}
+      />
     );
   }
 

@@ -4,13 +4,12 @@
 
 import { useCallback, useState } from 'react';
 import { useNavigation, useRoute } from '@react-navigation/native';
+import EmptyScreen from '../../components/frame/EmptyScreen';
 import Screen from '../../components/frame/Screen';
-import ScrollBody from '../../components/frame/ScrollBody';
 import TabHeader from '../../components/frame/TabHeader';
 import LogFilters from '../../components/log/LogFilters';
 import SessionEditor from '../../components/log/SessionEditor';
 import SessionList from '../../components/log/SessionList';
-import EmptyState from '../../design-system/components/EmptyState';
 import useQuery from '../../hooks/useQuery';
 import { countOf } from '../../utils/text';
 
@@ -26,17 +25,14 @@ function LogScreen() {
 
   if (total === 0) {
     return (
-      <Screen header={<TabHeader title="Log" />}>
-        <ScrollBody>
-          <EmptyState
-            icon="list-outline"
-            title="No sessions yet — time your first pick."
-            message="Every attempt you save lands here, open or not."
-            actionLabel="Go to Timer"
-            onAction={() => navigation.navigate('Timer')}
-          />
-        </ScrollBody>
-      </Screen>
+      <EmptyScreen
+        heading="Log"
+        icon="list-outline"
+        title="No sessions yet — time your first pick."
+        message="Every attempt you save lands here, open or not."
+        actionLabel="Go to Timer"
+        onAction={() => navigation.navigate('Timer')}
+      />
     );
   }
 
